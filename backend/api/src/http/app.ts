@@ -1,0 +1,43 @@
+import { openapi } from "@elysia/openapi"
+import { node } from "@elysiajs/node"
+import { type AnyElysia, Elysia } from "elysia"
+import { z } from "zod"
+import { accountRoutes } from "../accounts/routes"
+import { folderRoutes } from "../folders/routes"
+import type { Services } from "../services"
+import { ApiError, asRefusal } from "./errors"
+import { healthRoutes } from "./health"
+
+const features: ((services: Services) => AnyElysia)[] = [healthRoutes, accountRoutes, folderRoutes]
+
+const apiDocument = () =>
+  openapi({
+    provider: null,
+    mapJsonSchema: {
+      zod: (schema: z.ZodType) => z.toJSONSchema(schema, { io: "input", unrepresentable: "any" }),
+    },
+    documentation: {
+      info: {
+        title: "Construction Site Note",
+        version: "1",
+        description: "Every error is `{code, message}`.",
+      },
+      components: { securitySchemes: { session: { type: "http", scheme: "bearer" } } },
+      security: [{ session: [] }],
+    },
+  })
+
+export function createApp(services: Services): AnyElysia {
+  const app = new Elysia({ adapter: node() })
+    .onError({ as: "global" }, ({ error, request, path }) => {
+      const refusal = asRefusal(error)
+      if (!refusal)
+        services.logger.error({ err: error, method: request.method, path }, "Request failed")
+      const { status, code, message } =
+        refusal ?? new ApiError(500, "internal", "The server failed; try again")
+      return Response.json({ code, message }, { status })
+    })
+    .use(apiDocument())
+  for (const routes of features) app.use(routes(services))
+  return app
+}

@@ -1,0 +1,42 @@
+import { createServer, type Server } from "node:http"
+import type { Logger } from "pino"
+import { Registry } from "prom-client"
+import type { Sql } from "postgres"
+import { Bus } from "./bus"
+import { connect, type Database, queryBuilder } from "./db/database"
+import { Lifecycle } from "./lifecycle"
+import { createLogger } from "./logger"
+import type { Settings } from "./settings"
+
+/** What every feature is given. */
+export interface Services {
+  settings: Settings
+  logger: Logger
+  lifecycle: Lifecycle
+  db: Database
+  /** The pool under `db`. drizzle has set it to pass dates and JSON as plain strings. */
+  sql: Sql
+  bus: Bus
+  metrics: Registry
+  /** The one HTTP server. Its `upgrade` event is left to the socket. */
+  http: Server
+}
+
+/** Does no I/O: that waits for `lifecycle.start()`. */
+export function createServices(settings: Settings, databaseUrl: string): Services {
+  const logger = createLogger(settings)
+  const lifecycle = new Lifecycle(logger)
+
+  const sql = connect(databaseUrl, settings.databasePoolSize)
+  const db = queryBuilder(sql)
+  lifecycle.onShutdown(() => sql.end({ timeout: 5 }))
+
+  const bus = new Bus(databaseUrl, logger)
+  lifecycle.onStart(() => bus.start())
+  lifecycle.onShutdown(() => bus.stop())
+
+  // A 500 MB upload over a site's mobile link outlasts any limit on the whole request.
+  const http = createServer({ requestTimeout: 0, headersTimeout: 60_000, keepAliveTimeout: 65_000 })
+
+  return { settings, logger, lifecycle, db, sql, bus, metrics: new Registry(), http }
+}

@@ -1,0 +1,41 @@
+import { resolve } from "node:path"
+import { z } from "zod"
+import { OperatorError } from "./operator-error"
+import { packagePath } from "./paths"
+
+const wholeNumber = (min: number, max: number) => {
+  const error = `must be a whole number from ${min} to ${max}`
+  return z.coerce.number({ error }).int(error).min(min, error).max(max, error)
+}
+
+const path = z.string().transform(value => resolve(value))
+
+/** Each key is read from the environment variable of the same name in UPPER_SNAKE_CASE. */
+const Settings = z.object({
+  port: wholeNumber(0, 65535).default(8080),
+  host: z.string().default("127.0.0.1"),
+  dataDir: path.prefault(".data"),
+  databaseUrl: z
+    .url({ protocol: /^postgres(ql)?$/, error: "must be a postgres:// address" })
+    .optional(),
+  databasePoolSize: wholeNumber(2, 500).default(10),
+  webDir: path.prefault(packagePath("dist/web")),
+  sessionDays: wholeNumber(1, 365).default(60),
+  metricsToken: z.string().min(16, "must have at least 16 characters").optional(),
+  logLevel: z.enum(["debug", "info", "warn", "error", "silent"]).default("info"),
+})
+export type Settings = z.infer<typeof Settings>
+
+export type Environment = Record<string, string | undefined>
+
+const variableOf = (key: string) => key.replace(/[A-Z]/g, "_$&").toUpperCase()
+
+export function readSettings(env: Environment): Settings {
+  const given = Object.keys(Settings.shape).map(key => [key, env[variableOf(key)] || undefined])
+  const result = Settings.safeParse(Object.fromEntries(given))
+  if (result.success) return result.data
+  const problems = result.error.issues.map(
+    issue => `${variableOf(String(issue.path[0]))}: ${issue.message}`
+  )
+  throw new OperatorError(`Bad setting ${problems.join("; ")}`)
+}

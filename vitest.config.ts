@@ -1,0 +1,29 @@
+import { fileURLToPath } from "node:url"
+import { defineConfig } from "vitest/config"
+
+const app = fileURLToPath(new URL("frontend/apps/app", import.meta.url))
+
+export default defineConfig({
+  resolve: { alias: [{ find: /^@\//, replacement: `${app}/` }] },
+  test: {
+    testTimeout: 60_000,
+    hookTimeout: 60_000,
+    projects: [
+      {
+        extends: true,
+        test: {
+          name: "pure",
+          include: ["{packages,frontend/apps,scripts,bench}/**/*.test.ts"],
+        },
+      },
+      {
+        extends: true,
+        test: {
+          name: "server",
+          include: ["{backend,frontend/packages}/**/*.test.ts"],
+          globalSetup: "backend/api/src/testing/postgres.ts",
+        },
+      },
+    ],
+  },
+})
