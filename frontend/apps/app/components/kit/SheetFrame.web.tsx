@@ -1,0 +1,31 @@
+import type { ReactElement } from "react"
+import { Modal, ScrollView, useWindowDimensions, View } from "react-native"
+import { useSafeAreaInsets } from "react-native-safe-area-context"
+
+import { cn } from "@/lib/ui/cn"
+
+import { SHEET_MAX_WIDTH, type SheetFrameProps } from "./SheetContext"
+
+/** In a browser the sheet is a modal dialog, which traps focus and closes on Escape. */
+export function SheetFrame({ label, onClose, header, children }: SheetFrameProps): ReactElement {
+  const floating = useWindowDimensions().width > SHEET_MAX_WIDTH + 80
+  const insets = useSafeAreaInsets()
+  return (
+    <Modal transparent aria-label={label} onRequestClose={onClose}>
+      <View className={cn("flex-1 items-center", floating ? "justify-center" : "justify-end")}>
+        <div aria-hidden className="absolute inset-0 bg-scrim" onClick={onClose} />
+        <View
+          tabIndex={-1}
+          className={cn(
+            "sheet-enter max-h-[88%] w-full overflow-hidden border-border bg-background pt-2",
+            floating ? "rounded-2xl border" : "rounded-t-2xl border-t"
+          )}
+          style={{ maxWidth: SHEET_MAX_WIDTH, paddingBottom: floating ? 0 : insets.bottom }}
+        >
+          {header}
+          <ScrollView>{children}</ScrollView>
+        </View>
+      </View>
+    </Modal>
+  )
+}

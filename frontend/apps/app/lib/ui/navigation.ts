@@ -1,0 +1,7 @@
+import { router } from "expo-router"
+
+/** A screen opened from a link has no history, so its back button leads to Folders. */
+export function goBack(): void {
+  if (router.canGoBack()) router.back()
+  else router.replace("/")
+}

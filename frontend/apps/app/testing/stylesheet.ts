@@ -1,0 +1,2 @@
+// Jest cannot compile the stylesheet; class names pass through unstyled.
+export {}
