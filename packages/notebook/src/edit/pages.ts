@@ -1,0 +1,78 @@
+import type { EventOf, NoteEvent } from "../model/events"
+import { orderAt, ordersAt, reorder } from "../model/order"
+import { type Page, type PageSettings, SHEET_SIZES, type Size } from "../model/page"
+import { newId } from "../model/values"
+import { liveItems } from "../state/content"
+import { liveLayers, livePages, type Outline } from "../state/outline"
+import type { NoteState } from "../state/replica"
+import { copyItems } from "./items"
+import { addLayerLike } from "./layers"
+
+export type NewPage = Size & Partial<Omit<PageSettings, "order">>
+
+function addSheet({ widthPt, heightPt, ...set }: NewPage, order: string): EventOf<"page.add"> {
+  return {
+    type: "page.add",
+    id: newId(),
+    pageId: newId(),
+    widthPt,
+    heightPt,
+    set: { ...set, order },
+  }
+}
+
+function ordersAfter(pages: Page[], afterPageId: string | undefined, count: number): string[] {
+  return ordersAt(pages, pages.findIndex(({ id }) => id === afterPageId) + 1 || pages.length, count)
+}
+
+/** Pages with one layer each, after a page or at the end. Without an outline, for a new note. */
+export function addPages(
+  outline: Outline | null,
+  sheets: readonly NewPage[],
+  afterPageId?: string
+): NoteEvent[] {
+  const pages = outline ? livePages(outline) : []
+  const orders = ordersAfter(pages, afterPageId, sheets.length)
+  const base = outline && pages[0] && liveLayers(outline, pages[0].id, null)[0]
+  // The unnamed base layers of a note are one set, so a saved view treats them alike.
+  const set = { order: orderAt([], 0), setId: base && !base.name ? base.setId : newId() }
+  return sheets.flatMap((sheet, i): NoteEvent[] => {
+    const page = addSheet(sheet, orders[i]!)
+    return [page, { type: "layer.add", id: newId(), pageId: page.pageId, layerId: newId(), set }]
+  })
+}
+
+/** What a new note starts with. */
+export const firstPage = (): NoteEvent[] => addPages(null, [SHEET_SIZES.A4])
+
+export const updatePage = (pageId: string, set: Partial<PageSettings>): NoteEvent => ({
+  type: "page.update",
+  id: newId(),
+  pageId,
+  set,
+})
+
+export const turnPage = (page: Page): NoteEvent =>
+  updatePage(page.id, { rotation: ((page.rotation + 90) % 360) as Page["rotation"] })
+
+export const movePage = (outline: Outline, pageId: string, index: number): NoteEvent[] =>
+  reorder(livePages(outline), pageId, index).map(({ id, order }) => updatePage(id, { order }))
+
+export const removePage = (pageId: string): NoteEvent => ({
+  type: "page.remove",
+  id: newId(),
+  pageId,
+})
+
+/** The page must be loaded. */
+export function duplicatePage({ outline, contents, writer }: NoteState, page: Page): NoteEvent[] {
+  const { id, order: _order, revisions: _revisions, removal: _removal, ...sheet } = page
+  const copy = addSheet(sheet, ordersAfter(livePages(outline), id, 1)[0]!)
+  return [
+    copy,
+    ...liveLayers(outline, id, writer.id).flatMap(layer => {
+      const added = addLayerLike(layer, copy.pageId, { order: layer.order, setId: layer.setId })
+      return [added, ...copyItems(added, liveItems(contents.get(id)!, layer.id))]
+    }),
+  ]
+}
