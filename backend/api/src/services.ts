@@ -7,6 +7,8 @@ import { connect, type Database, queryBuilder } from "./db/database"
 import { Lifecycle } from "./lifecycle"
 import { createLogger } from "./logger"
 import type { Settings } from "./settings"
+import type { BlobStore } from "./storage/blob-store"
+import { openBlobStore } from "./storage/open-store"
 
 /** What every feature is given. */
 export interface Services {
@@ -17,6 +19,7 @@ export interface Services {
   /** The pool under `db`. drizzle has set it to pass dates and JSON as plain strings. */
   sql: Sql
   bus: Bus
+  blobs: BlobStore
   metrics: Registry
   /** The one HTTP server. Its `upgrade` event is left to the socket. */
   http: Server
@@ -38,5 +41,7 @@ export function createServices(settings: Settings, databaseUrl: string): Service
   // A 500 MB upload over a site's mobile link outlasts any limit on the whole request.
   const http = createServer({ requestTimeout: 0, headersTimeout: 60_000, keepAliveTimeout: 65_000 })
 
-  return { settings, logger, lifecycle, db, sql, bus, metrics: new Registry(), http }
+  const blobs = openBlobStore(settings)
+
+  return { settings, logger, lifecycle, db, sql, bus, blobs, metrics: new Registry(), http }
 }

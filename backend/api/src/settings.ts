@@ -19,6 +19,12 @@ const Settings = z.object({
     .url({ protocol: /^postgres(ql)?$/, error: "must be a postgres:// address" })
     .optional(),
   databasePoolSize: wholeNumber(2, 500).default(10),
+  s3Bucket: z.string().optional(),
+  s3Endpoint: z.url({ protocol: /^https?$/, error: "must be an http(s):// address" }).optional(),
+  s3Region: z.string().default("us-east-1"),
+  s3AccessKeyId: z.string().optional(),
+  s3SecretAccessKey: z.string().optional(),
+  fileCacheMb: wholeNumber(100, 1_000_000).default(4096),
   webDir: path.prefault(packagePath("dist/web")),
   sessionDays: wholeNumber(1, 365).default(60),
   metricsToken: z.string().min(16, "must have at least 16 characters").optional(),

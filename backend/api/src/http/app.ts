@@ -4,11 +4,17 @@ import { type AnyElysia, Elysia } from "elysia"
 import { z } from "zod"
 import { accountRoutes } from "../accounts/routes"
 import { folderRoutes } from "../folders/routes"
+import { mediaRoutes } from "../media/routes"
 import type { Services } from "../services"
 import { ApiError, asRefusal } from "./errors"
 import { healthRoutes } from "./health"
 
-const features: ((services: Services) => AnyElysia)[] = [healthRoutes, accountRoutes, folderRoutes]
+const features: ((services: Services) => AnyElysia)[] = [
+  healthRoutes,
+  accountRoutes,
+  folderRoutes,
+  mediaRoutes,
+]
 
 const apiDocument = () =>
   openapi({
