@@ -1,8 +1,8 @@
 import { once } from "node:events"
 import type { Server } from "node:http"
-import type { AddressInfo } from "node:net"
 import { openDatabase } from "./db/open"
 import { seedDemo } from "./demo/seed"
+import { localUrl } from "./http/address"
 import { createListener } from "./http/listener"
 import { OperatorError } from "./operator-error"
 import { createServices, type Services } from "./services"
@@ -38,13 +38,6 @@ export async function startServer(settings: Settings): Promise<RunningServer> {
     throw error
   }
   return { url: localUrl(http), services, stop }
-}
-
-/** The address at which this machine reaches the server. */
-export function localUrl(http: Server): string {
-  const { address, port } = http.address() as AddressInfo
-  const host = ["0.0.0.0", "::"].includes(address) ? "127.0.0.1" : address
-  return `http://${host.includes(":") ? `[${host}]` : host}:${port}`
 }
 
 async function listen(http: Server, { port, host }: Settings): Promise<void> {

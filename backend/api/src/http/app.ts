@@ -3,6 +3,7 @@ import { node } from "@elysiajs/node"
 import { type AnyElysia, Elysia } from "elysia"
 import { z } from "zod"
 import { accountRoutes } from "../accounts/routes"
+import { authRoutes } from "../auth/routes"
 import { folderRoutes } from "../folders/routes"
 import { mediaRoutes } from "../media/routes"
 import type { Services } from "../services"
@@ -11,6 +12,7 @@ import { healthRoutes } from "./health"
 
 const features: ((services: Services) => AnyElysia)[] = [
   healthRoutes,
+  authRoutes,
   accountRoutes,
   folderRoutes,
   mediaRoutes,

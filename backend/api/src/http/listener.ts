@@ -1,25 +1,38 @@
-import type { RequestListener } from "node:http"
+import type { IncomingMessage, RequestListener } from "node:http"
 import { toNodeHandler } from "srvx/node"
+import { demoDirectoryHandler } from "../demo/handler"
+import { DEMO_PATH } from "../demo/state"
 import type { Services } from "../services"
 import { createApp } from "./app"
 import { MAX_BODY_MB } from "./errors"
+import { APP_PATH, webAppHandler } from "./web-app"
 
+/** Sends each request to the API, the browser app or the demo directory. */
 export function createListener(services: Services): RequestListener {
   const app = createApp(services)
-  const answer = (request: Request) => app.fetch(request)
-  const api = toNodeHandler(answer, {
-    maxRequestBodySize: MAX_BODY_MB * 2 ** 20,
-  }) as RequestListener
-  // An upload is streamed, and its route counts the bytes.
-  const upload = toNodeHandler(request => answer(request)) as RequestListener
+  const apiHandler = (maxRequestBodySize?: number) =>
+    toNodeHandler(request => app.fetch(request), { maxRequestBodySize }) as RequestListener
 
-  return (request, response) => {
+  const api = apiHandler(MAX_BODY_MB * 2 ** 20)
+  // An upload is streamed, and its route counts the bytes.
+  const upload = apiHandler()
+  const webApp = webAppHandler(services.settings.webDir)
+  const demoDirectory = demoDirectoryHandler(services.db, api)
+
+  const handlerFor = ({ method, url = "" }: IncomingMessage) => {
+    const [path = ""] = url.split("?", 1)
+    if (path === "/" || path === APP_PATH || path.startsWith(`${APP_PATH}/`)) return webApp
+    if (path.startsWith(`${DEMO_PATH}/`)) return demoDirectory
+    return method === "PUT" && /^\/media\/[\w-]+$/.test(path) ? upload : api
+  }
+
+  return async (request, response) => {
     response.setHeader("x-content-type-options", "nosniff")
-    const isUpload = request.method === "PUT" && /^\/media\/[\w-]+(\?|$)/.test(request.url ?? "")
-    const handler = isUpload ? upload : api
-    Promise.resolve(handler(request, response)).catch((err: unknown) => {
+    try {
+      await handlerFor(request)(request, response)
+    } catch (err) {
       services.logger.warn({ err }, "A reply was cut short")
       response.destroy()
-    })
+    }
   }
 }

@@ -14,7 +14,7 @@ async function execute(url: string, statement: string): Promise<void> {
   await sql.unsafe(statement).finally(() => sql.end())
 }
 
-/** Global setup for vitest and Playwright: one real PostgreSQL for the run. Returns the teardown. */
+/** One real PostgreSQL for a whole run. Returns the teardown. */
 export default async function startTestPostgres(): Promise<() => Promise<void>> {
   const dir = await mkdtemp(join(tmpdir(), "sitenote-postgres-"))
   const cluster = await openEmbeddedDatabase(dir, ["fsync=off", "max_connections=300"])

@@ -1,0 +1,49 @@
+import { Account, Directory, Session, SignInRequest } from "@sitenote/notebook/account/session"
+import { type AnyElysia, Elysia } from "elysia"
+import { buildAuthorizationUrl } from "openid-client"
+import { z } from "zod"
+import { noContent } from "../http/replies"
+import type { Services } from "../services"
+import { bearerToken } from "./authenticated"
+import { Directories } from "./directories"
+import { closeSession, identify } from "./sessions"
+import { signIn } from "./sign-in"
+
+export function authRoutes(services: Services): AnyElysia {
+  const { db, bus } = services
+  const directories = new Directories(services)
+
+  return new Elysia({ tags: ["Sign-in"] })
+    .get("/auth/directories", () => directories.list(), {
+      response: z.array(Directory),
+      detail: { summary: "List the directories to sign in with", security: [] },
+    })
+    .get(
+      "/auth/directories/:id/authorize",
+      async ({ params, request }) => {
+        const { client } = await directories.open(params.id)
+        const page = buildAuthorizationUrl(client, new URL(request.url).searchParams)
+        return new Response(null, { status: 302, headers: { location: page.href } })
+      },
+      { detail: { summary: "Pass an OIDC authorization request to the directory", security: [] } }
+    )
+    .post("/auth/sign-in", ({ body }) => signIn(services, directories, body), {
+      body: SignInRequest,
+      response: Session,
+      detail: { summary: "Trade an authorization code for a session", security: [] },
+    })
+    .post(
+      "/auth/sign-out",
+      async ({ request }) => {
+        const { actor } = await identify(db, bearerToken(request))
+        await closeSession(db, actor.sessionId)
+        bus.publish("access.changed", { userId: actor.id })
+        return noContent()
+      },
+      { detail: { summary: "End this session" } }
+    )
+    .get("/me", async ({ request }) => (await identify(db, bearerToken(request))).account, {
+      response: Account,
+      detail: { summary: "Show my account, licence and device compliance" },
+    })
+}

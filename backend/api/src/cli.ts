@@ -1,0 +1,27 @@
+import { Command } from "commander"
+import { version } from "../package.json"
+import { OperatorError } from "./operator-error"
+
+const program = new Command("sitenote")
+  .description("Runs and looks after a Construction Site Note server.")
+  .version(version)
+
+// Each command is loaded when it is called, so that the short ones start quickly.
+program
+  .command("start")
+  .description("serve the API, the socket and the browser app")
+  .option("--lan", "listen on every interface, so that a phone on this network can connect")
+  .action(async options => (await import("./cli/start")).start(options))
+
+program
+  .command("token")
+  .description("print a bearer token for scripts, valid for two hours")
+  .argument("<email>", "whose rights the token has")
+  .action(async email => (await import("./cli/token")).printToken(email))
+
+try {
+  await program.parseAsync()
+} catch (error) {
+  if (!(error instanceof OperatorError)) throw error
+  program.error(error.message)
+}

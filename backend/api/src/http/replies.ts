@@ -1,0 +1,3 @@
+export function noContent(): Response {
+  return new Response(null, { status: 204 })
+}

@@ -1,0 +1,3 @@
+import { buildAll } from "./prepare.js"
+
+await buildAll()
