@@ -1,13 +1,25 @@
 import { isErased, type Item, type ItemChange } from "../items/item"
-import type { EventOf, NoteEvent } from "../model/events"
+import { type EventOf, isAddEvent, type NoteEvent } from "../model/events"
+import type { Layer } from "../model/layer"
+import type { Page } from "../model/page"
 import { newId } from "../model/values"
-import { liveItems } from "../state/content"
 import { allLayers, liveLayers, livePages, othersWroteOn } from "../state/outline"
 import type { NoteState } from "../state/replica"
 import { cutItems, placeItems, relayerItems, uncutItems, updateItems } from "./items"
+import { restorePage } from "./pages"
 
 /** Makes the events that take one of mine back, from the note as it is by then. */
 export type Inverse = () => NoteEvent[]
+
+interface Scope extends NoteState {
+  /** Pages and layers that the batch removed, and that its inverse therefore brings back. */
+  returning: ReadonlySet<string>
+}
+
+function removedIds(event: NoteEvent): string[] {
+  if (event.type === "page.remove") return [event.pageId]
+  return event.type === "layer.remove" ? [event.layerId] : []
+}
 
 const isSame = (a: unknown, b: unknown): boolean => JSON.stringify(a) === JSON.stringify(b)
 
@@ -24,9 +36,11 @@ function revertible<Values extends object>(
 }
 
 /** Call it before the batch is applied. `state` is live: the result reads it again when called. */
-export function inverseOf(state: NoteState, events: readonly NoteEvent[]): Inverse {
+export function inverseOf(note: NoteState, events: readonly NoteEvent[]): Inverse {
+  const { outline, contents, writer } = note
+  const state = { outline, contents, writer, returning: new Set(events.flatMap(removedIds)) }
   const addedPages = new Set(events.flatMap(e => (e.type === "page.add" ? [e.pageId] : [])))
-  const addedItems = events.filter(e => e.type === "stroke.append" || e.type === "item.add")
+  const addedItems = events.filter(isAddEvent)
   const steps = events
     // A new page's layers go and come back with the page.
     .filter(event => !(event.type === "layer.add" && addedPages.has(event.pageId)))
@@ -47,21 +61,23 @@ export function inverseOf(state: NoteState, events: readonly NoteEvent[]): Inver
 
 /** Finds items wherever they are now: a race may have sent them to another layer or page. */
 function onItems(
-  { outline, contents }: NoteState,
+  { outline, contents, returning }: Scope,
   ids: readonly string[],
   edit: (pageId: string, items: Item[]) => NoteEvent[]
 ): NoteEvent[] {
+  const isLive = (entry?: Page | Layer): boolean =>
+    !!entry && (!entry.removal || returning.has(entry.id))
   return [...contents].flatMap(([pageId, { items }]) => {
-    if (ids.length === 0 || outline.pages.get(pageId)?.removal !== null) return []
+    if (ids.length === 0 || !isLive(outline.pages.get(pageId))) return []
     const found = ids.flatMap(id => items.get(id) ?? [])
     return edit(
       pageId,
-      found.filter(item => outline.layers.get(item.layerId)?.removal === null)
+      found.filter(item => isLive(outline.layers.get(item.layerId)))
     )
   })
 }
 
-function itemInverse(state: NoteState, event: NoteEvent): Inverse | undefined {
+function itemInverse(state: Scope, event: NoteEvent): Inverse | undefined {
   if (!("layerId" in event)) return undefined
   const content = state.contents.get(event.pageId)
   const edit = (
@@ -128,11 +144,10 @@ function itemInverse(state: NoteState, event: NoteEvent): Inverse | undefined {
           : []
       )
     case "layer.merge": {
-      const ids = content ? liveItems(content, event.layerId).map(item => item.id) : []
-      const erased = [...(content?.items.values() ?? [])]
-        .filter(item => item.layerId === event.layerId && isErased(item))
+      const ids = [...(content?.items.values() ?? [])]
+        .filter(item => item.layerId === event.layerId)
         .map(item => item.id)
-      const returnItems = edit([...erased, ...ids], (_, pairs) => moveBack(event, pairs))
+      const returnItems = edit(ids, (_, pairs) => moveBack(event, pairs))
       const { pageId, layerId } = event
       return () =>
         state.outline.layers.get(layerId)?.mergedInto
@@ -180,7 +195,7 @@ function outlineInverse({ outline, writer }: NoteState, event: NoteEvent): Inver
           : []
     }
     case "page.remove":
-      return () => (pageIsLive() ? [] : [{ type: "page.restore", id: newId(), pageId }])
+      return () => (pageIsLive() ? [] : [restorePage(pageId)])
     case "page.update": {
       const before = pages.get(pageId)
       return () => {

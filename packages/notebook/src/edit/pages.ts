@@ -76,3 +76,9 @@ export function duplicatePage({ outline, contents, writer }: NoteState, page: Pa
     }),
   ]
 }
+
+export const restorePage = (pageId: string): NoteEvent => ({
+  type: "page.restore",
+  id: newId(),
+  pageId,
+})

@@ -58,7 +58,8 @@ export class Replica implements NoteState {
 
   /** Shows a new batch of mine at once. Throws a `Refusal` if the server would. */
   propose(id: string, batch: Batch): void {
-    const pending = { id, batch, ...this.predict(batch) }
+    // Judged without `seenSeq`: the writer has seen all that is here, their own pending locks too.
+    const pending = { id, batch, ...this.predict({ events: batch.events }) }
     this.pending.push(pending)
     this.announce([pending.journal])
   }
