@@ -4,6 +4,7 @@ import { Registry } from "prom-client"
 import type { Sql } from "postgres"
 import { Bus } from "./bus"
 import { connect, type Database, queryBuilder } from "./db/database"
+import { DrawingLibrary } from "./drawings/library"
 import { Lifecycle } from "./lifecycle"
 import { createLogger } from "./logger"
 import type { Settings } from "./settings"
@@ -20,6 +21,7 @@ export interface Services {
   sql: Sql
   bus: Bus
   blobs: BlobStore
+  drawings: DrawingLibrary
   metrics: Registry
   /** The one HTTP server. Its `upgrade` event is left to the socket. */
   http: Server
@@ -42,6 +44,19 @@ export function createServices(settings: Settings, databaseUrl: string): Service
   const http = createServer({ requestTimeout: 0, headersTimeout: 60_000, keepAliveTimeout: 65_000 })
 
   const blobs = openBlobStore(settings)
+  const drawings = new DrawingLibrary({ settings, db, blobs, logger })
+  lifecycle.onShutdown(() => drawings.close())
 
-  return { settings, logger, lifecycle, db, sql, bus, blobs, metrics: new Registry(), http }
+  return {
+    settings,
+    logger,
+    lifecycle,
+    db,
+    sql,
+    bus,
+    blobs,
+    drawings,
+    metrics: new Registry(),
+    http,
+  }
 }

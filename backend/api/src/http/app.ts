@@ -4,6 +4,7 @@ import { type AnyElysia, Elysia } from "elysia"
 import { z } from "zod"
 import { accountRoutes } from "../accounts/routes"
 import { authRoutes } from "../auth/routes"
+import { drawingRoutes } from "../drawings/routes"
 import { folderRoutes } from "../folders/routes"
 import { mediaRoutes } from "../media/routes"
 import type { Services } from "../services"
@@ -16,6 +17,7 @@ const features: ((services: Services) => AnyElysia)[] = [
   accountRoutes,
   folderRoutes,
   mediaRoutes,
+  drawingRoutes,
 ]
 
 const apiDocument = () =>

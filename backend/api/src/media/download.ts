@@ -63,3 +63,14 @@ function requestedRange(request: Request, sizeBytes: number): ByteRange | "outsi
   if (ranges === -1) return "outside"
   return ranges !== -2 && ranges.type === "bytes" && ranges.length === 1 ? ranges[0] : undefined
 }
+
+/** Bytes made for this reader. The app keeps its own copies, so a browser need keep none. */
+export function bytesReply(bytes: Uint8Array, contentType: string, fileName?: string): Response {
+  const headers = new Headers({
+    "content-type": contentType,
+    "content-length": String(bytes.length),
+    "cache-control": "private, no-store",
+  })
+  if (fileName) headers.set("content-disposition", dispositionOf(fileName, "attachment"))
+  return new Response(bytes as Uint8Array<ArrayBuffer>, { headers })
+}

@@ -1,4 +1,5 @@
 import { mediaGrantSchema, mediaSchema, newMediaSchema } from "@sitenote/notebook/drawing/media"
+import { idSchema } from "@sitenote/notebook/model/values"
 import { type AnyElysia, Elysia } from "elysia"
 import { z } from "zod"
 import { authenticated } from "../auth/authenticated"
@@ -9,7 +10,7 @@ import { grantMedia, redeemGrant } from "./grants"
 import { announceMedia, describeMedia } from "./records"
 import { receiveBytes } from "./upload"
 
-const params = z.object({ id: z.uuid() })
+const params = z.object({ id: idSchema })
 
 export function mediaRoutes(services: Services): AnyElysia {
   const { db, blobs } = services

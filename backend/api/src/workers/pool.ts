@@ -1,5 +1,8 @@
+import { LRUCache } from "lru-cache"
 import type { WorkerEntry } from "./entry"
-import { Lane } from "./lane"
+import { Lane, WorkerTimeout } from "./lane"
+
+const GIVEN_UP_MS = 5 * 60_000
 
 export interface RunOptions {
   /** Tasks with one key go to the threads that have run that key, and so have its data loaded. */
@@ -31,6 +34,8 @@ interface Job extends RunOptions {
 export class WorkerPool<Tasks> {
   private readonly lanes: Lane[]
   private readonly timeoutMs: number
+  /** Keys that overran. Their other tasks fail at once, rather than each hold a thread as long. */
+  private readonly overran = new LRUCache<string, WorkerTimeout>({ max: 1000, ttl: GIVEN_UP_MS })
   private waiting: Job[] = []
   private closed = false
 
@@ -85,8 +90,9 @@ export class WorkerPool<Tasks> {
       for (const job of this.waiting) {
         if (this.lanes.every(lane => lane.running)) break
         if ((job.background ?? false) !== background) continue
-        if (job.signal?.aborted) {
-          job.reject(job.signal.reason)
+        const refusal = job.signal?.aborted ? job.signal.reason : this.overran.get(job.key ?? "")
+        if (refusal) {
+          job.reject(refusal)
           settled.add(job)
           continue
         }
@@ -120,6 +126,7 @@ export class WorkerPool<Tasks> {
       if (job.key !== undefined) lane.held.set(job.key, true)
       job.resolve(result)
     } catch (error) {
+      if (error instanceof WorkerTimeout && job.key) this.overran.set(job.key, error)
       job.reject(error)
     }
     lane.running = undefined

@@ -1,5 +1,6 @@
 import { z } from "zod"
 
+import { idSchema } from "../model/values"
 import { MOST_TILES_IN_BUNDLE } from "./tile-bundle"
 import { DEEPEST_LEVEL } from "./tiles"
 
@@ -21,7 +22,7 @@ export type MediaKind = z.infer<typeof mediaKindSchema>
 
 export const newMediaSchema = z.object({
   /** Made by the device when it refers to the file before it can upload it. */
-  id: z.uuid().optional(),
+  id: idSchema.optional(),
   kind: mediaKindSchema,
   name: z.string().min(1).max(255),
   sizeBytes: z.int().nonnegative(),
@@ -31,7 +32,7 @@ export const newMediaSchema = z.object({
 export type NewMedia = z.infer<typeof newMediaSchema>
 
 export const mediaSchema = z.object({
-  id: z.uuid(),
+  id: idSchema,
   kind: mediaKindSchema,
   name: z.string(),
   storageKey: z.string(),
@@ -72,18 +73,18 @@ export const sourceDocumentSchema = z.object({
 export type SourceDocument = z.infer<typeof sourceDocumentSchema>
 
 export const importRequestSchema = z.object({
-  mediaId: z.uuid(),
+  mediaId: idSchema,
   password: passwordSchema,
   /** Makes a new note in this folder. */
-  folderId: z.uuid().optional(),
+  folderId: idSchema.optional(),
   /** The new note's id, so that a repeated request makes no second note. */
-  noteId: z.uuid().optional(),
+  noteId: idSchema.optional(),
   title: z.string().min(1).max(100).optional(),
   /** Adds the pages to this note instead: after `afterPageId`, or at its end. */
-  intoNoteId: z.uuid().optional(),
-  afterPageId: z.uuid().optional(),
+  intoNoteId: idSchema.optional(),
+  afterPageId: idSchema.optional(),
   /** Names this import into an existing note, so that a repeated request adds nothing twice. */
-  importId: z.uuid().optional(),
+  importId: idSchema.optional(),
 })
 export type ImportRequest = z.infer<typeof importRequestSchema>
 
@@ -111,6 +112,6 @@ export const folderDocumentSchema = z.object({
   pageCount: z.int().nullable(),
   uploaderName: z.string(),
   createdAt: z.iso.datetime(),
-  usedIn: z.array(z.object({ noteId: z.uuid(), title: z.string(), pageIds: z.array(z.uuid()) })),
+  usedIn: z.array(z.object({ noteId: idSchema, title: z.string(), pageIds: z.array(idSchema) })),
 })
 export type FolderDocument = z.infer<typeof folderDocumentSchema>

@@ -1,0 +1,88 @@
+import type { PdfPageFrame } from "@sitenote/notebook/drawing/page-transform"
+import { fileFault } from "../faults"
+import type { Raster, Region } from "../raster"
+import type { Pdfium } from "./pdfium"
+
+const WITH_ANNOTATIONS = 0x01
+const AS_RGBA = 0x10
+const WHITE = 0xffffffff
+const NORMAL_APPEARANCE = 0
+/** FreeText, Line, Polygon and PolyLine. PDFium draws the other markups unaided. */
+const UNDRAWN_MARKUPS = [3, 4, 7, 8]
+
+/** A parsed page. A dense drawing takes a third of a second to parse and 60 MB to keep. */
+export class PdfPage {
+  constructor(
+    private readonly pdfium: Pdfium,
+    private readonly handle: number
+  ) {
+    this.supplyAppearances()
+  }
+
+  /** Scripts and older programs write markups that leave their look to the viewer. */
+  private supplyAppearances(): void {
+    const { api } = this.pdfium
+    for (let index = 0; index < this.annotationCount; index++) {
+      const annotation = api.FPDFPage_GetAnnot(this.handle, index)
+      const bare = !api.EPDFAnnot_HasAppearanceStream(annotation, NORMAL_APPEARANCE)
+      if (bare && UNDRAWN_MARKUPS.includes(api.FPDFAnnot_GetSubtype(annotation))) {
+        api.EPDFAnnot_GenerateAppearance(annotation)
+      }
+      api.FPDFPage_CloseAnnot(annotation)
+    }
+  }
+
+  get annotationCount(): number {
+    return this.pdfium.api.FPDFPage_GetAnnotCount(this.handle)
+  }
+
+  /** Counting those inside forms, where some CAD programs put the whole drawing. */
+  get objectCount(): number {
+    const { api } = this.pdfium
+    const count = api.FPDFPage_CountObjects(this.handle)
+    let nested = 0
+    for (let index = 0; index < Math.min(count, 100); index++) {
+      const object = api.FPDFPage_GetObject(this.handle, index)
+      nested += Math.max(0, api.FPDFFormObj_CountObjects(object))
+    }
+    return count + nested
+  }
+
+  get frame(): PdfPageFrame {
+    const { api } = this.pdfium
+    const [minX = 0, maxY = 0, maxX = 0, minY = 0] = this.pdfium.floats(4, rect =>
+      api.FPDF_GetPageBoundingBox(this.handle, rect)
+    )
+    const rotate = (api.FPDFPage_GetRotation(this.handle) * 90) as PdfPageFrame["rotate"]
+    return { box: { minX, minY, maxX, maxY }, rotate }
+  }
+
+  draw({ whole, rect }: Region): Raster {
+    const { api } = this.pdfium
+    const { width, height } = rect
+    const bitmap = api.FPDFBitmap_Create(width, height, 0)
+    if (!bitmap) throw fileFault("file_too_complex", "The page needs too much memory to draw")
+    api.FPDFBitmap_FillRect(bitmap, 0, 0, width, height, WHITE)
+    const place = [-rect.x, -rect.y, whole.width, whole.height] as const
+    api.FPDF_RenderPageBitmap(bitmap, this.handle, ...place, 0, WITH_ANNOTATIONS | AS_RGBA)
+    const start = api.FPDFBitmap_GetBuffer(bitmap)
+    const pixels = new Uint8Array(this.pdfium.heap.subarray(start, start + width * height * 4))
+    api.FPDFBitmap_Destroy(bitmap)
+    return { width, height, pixels }
+  }
+
+  text(): string {
+    const { api } = this.pdfium
+    const text = api.FPDFText_LoadPage(this.handle)
+    const count = Math.max(0, api.FPDFText_CountChars(text))
+    const utf16 = this.pdfium.output((count + 1) * 2, buffer =>
+      api.FPDFText_GetText(text, 0, count, buffer)
+    )
+    api.FPDFText_ClosePage(text)
+    return utf16.toString("utf16le").replace(/[\0\r\ufffe]/g, "")
+  }
+
+  close(): void {
+    this.pdfium.api.FPDF_ClosePage(this.handle)
+  }
+}
