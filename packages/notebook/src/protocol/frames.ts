@@ -131,7 +131,8 @@ export interface Peer {
 
 /** By type, and open to other features like `ClientFrames`. A device ignores types it lacks. */
 export interface ServerFrames {
-  welcome: { peerId: string }
+  /** One epoch covers every log on the server. It changes when a backup is restored. */
+  welcome: { peerId: string; epoch: string }
   pong: object
   /** Each note's verdicts come in the order in which its batches were sent. */
   ack: { verdicts: Verdict[] }
@@ -168,6 +169,7 @@ export interface SyncRequest {
  * once they are the last; `more` says that some note has not got that far.
  */
 export interface SyncReply {
+  epoch: string
   frames: ServerFrame[]
   more: boolean
 }
