@@ -28,7 +28,7 @@ export interface ListRowProps {
 
 export function ListRow(props: ListRowProps): ReactElement {
   const { title, subtitle, icon, trailing, selected, disabled, onPress, onLongPress } = props
-  const tone = props.destructive ? "destructive" : disabled ? "muted" : "default"
+  const tone = disabled ? "muted" : props.destructive ? "destructive" : "default"
   const classes = "min-h-14 flex-1 flex-row items-center gap-4 px-4 py-2"
   const content = (
     <>
@@ -59,7 +59,7 @@ export function ListRow(props: ListRowProps): ReactElement {
           aria-current={selected}
           accessibilityState={{ selected }}
           {...{ disabled, onPress, onLongPress }}
-          className={cn(classes, "active:bg-muted", disabled && "opacity-70")}
+          className={cn(classes, "active:bg-muted")}
         >
           {content}
         </Pressable>

@@ -14,16 +14,22 @@ defineErrors({
     unknown: "Something went wrong. Please try again.",
     offline: "The server can't be reached. Check your connection and try again.",
     timeout: "The server took too long to answer. Please try again.",
-    unauthorized: "Your sign-in has expired. Please sign in again.",
+    unauthenticated: "Your sign-in has expired. Please sign in again.",
     forbidden: "You don't have permission to do this.",
+    internal: "The server ran into a problem. Please try again.",
+    http_error: "The server answered with status {{status}}. Please try again.",
+    read_only: "This device has been offline for too long. Reconnect to make changes.",
     not_found: "This no longer exists, or is not shared with you.",
   },
   ja: {
     unknown: "問題が発生しました。もう一度お試しください。",
     offline: "サーバーに接続できません。通信状況を確認して、もう一度お試しください。",
     timeout: "サーバーから応答がありません。もう一度お試しください。",
-    unauthorized: "サインインの有効期限が切れました。もう一度サインインしてください。",
+    unauthenticated: "サインインの有効期限が切れました。もう一度サインインしてください。",
     forbidden: "この操作を行う権限がありません。",
+    internal: "サーバーで問題が発生しました。もう一度お試しください。",
+    http_error: "サーバーがステータス {{status}} を返しました。もう一度お試しください。",
+    read_only: "オフラインで使える期間を過ぎました。変更するには再接続してください。",
     not_found: "削除されたか、共有されていません。",
   },
 })
@@ -33,7 +39,7 @@ export function errorMessage(error: unknown): string {
   if (typeof error === "string") return error
   const { code, message } = (error ?? {}) as { code?: unknown; message?: unknown }
   if (typeof code === "string" && i18n.exists(code, { ns: NAMESPACE })) {
-    return i18n.t(code, { ns: NAMESPACE, replace: error as object })
+    return i18n.t(code, { ns: NAMESPACE, replace: { ...(error as object), message } })
   }
   return typeof message === "string" && message ? message : i18n.t("unknown", { ns: NAMESPACE })
 }

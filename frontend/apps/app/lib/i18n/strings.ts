@@ -3,6 +3,8 @@ import { useSyncExternalStore } from "react"
 
 export type Language = "en" | "ja"
 
+export const languageNames: Record<Language, string> = { en: "English", ja: "日本語" }
+
 export const i18n = createInstance()
 
 void i18n.init({

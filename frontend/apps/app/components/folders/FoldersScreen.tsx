@@ -1,0 +1,67 @@
+import type { Folder } from "@sitenote/notebook/account/folder"
+import { useState, type ReactElement } from "react"
+
+import { ActionSheet } from "@/components/kit/ActionSheet"
+import { IconButton } from "@/components/kit/IconButton"
+import { Screen } from "@/components/kit/Screen"
+import { ErrorState, LoadingState } from "@/components/kit/States"
+import { KeptWorkBanner } from "@/components/sync/SyncBanners"
+import { SyncIndicator } from "@/components/sync/SyncIndicator"
+import { useCurrentFolder } from "@/lib/folders/current"
+import { useFolderName } from "@/lib/folders/names"
+import { useFolders } from "@/lib/folders/queries"
+import { useIsWide } from "@/lib/ui/layout"
+
+import { FolderChips } from "./FolderChips"
+import { NoteList } from "./NoteList"
+import { useT } from "./strings"
+import { useFolderActions } from "./useFolderActions"
+
+function FolderView({ folder }: { folder: Folder }): ReactElement {
+  const t = useT()
+  const wide = useIsWide()
+  const name = useFolderName()(folder)
+  const actions = useFolderActions(folder)
+  const [menuOpen, setMenuOpen] = useState(false)
+  const audience = folder.teamName ? t("teamFolder", { team: folder.teamName }) : t("onlyYou")
+  return (
+    <Screen
+      leading="menu"
+      title={wide ? name : t("title")}
+      subtitle={wide ? audience : undefined}
+      actions={
+        <>
+          <SyncIndicator />
+          <IconButton
+            icon="dots-vertical"
+            label={t("folderMenu")}
+            onPress={() => setMenuOpen(true)}
+          />
+        </>
+      }
+    >
+      <KeptWorkBanner />
+      {!wide && <FolderChips current={folder} />}
+      <NoteList key={folder.id} folder={folder} />
+      <ActionSheet
+        open={menuOpen}
+        onClose={() => setMenuOpen(false)}
+        title={name}
+        subtitle={audience}
+        actions={actions}
+      />
+    </Screen>
+  )
+}
+
+export function FoldersScreen(): ReactElement {
+  const t = useT()
+  const { error, refetch } = useFolders()
+  const folder = useCurrentFolder()
+  if (folder) return <FolderView folder={folder} />
+  return (
+    <Screen leading="menu" title={t("title")}>
+      {error ? <ErrorState error={error} onRetry={refetch} /> : <LoadingState />}
+    </Screen>
+  )
+}

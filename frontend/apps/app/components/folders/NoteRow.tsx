@@ -1,0 +1,60 @@
+import { saveStatusOf } from "@sitenote/client/status"
+import type { ListedNote } from "@sitenote/client/sync-client"
+import type { ReactElement } from "react"
+
+import { Badge } from "@/components/kit/Badge"
+import { IconButton } from "@/components/kit/IconButton"
+import { ListRow } from "@/components/kit/ListRow"
+import { saveLooks } from "@/components/sync/save-looks"
+import { usePeople } from "@/lib/account/people"
+import { useFormats } from "@/lib/i18n/formats"
+import { openNote } from "@/lib/notes/open"
+import { useSyncStatus } from "@/lib/sync/hooks"
+
+import { PaperGlyph } from "./PaperGlyph"
+import { useT } from "./strings"
+
+interface NoteRowProps {
+  note: ListedNote
+  onMenu: (note: ListedNote) => void
+}
+
+export function NoteRow({ note, onMenu }: NoteRowProps): ReactElement {
+  const t = useT()
+  const formats = useFormats()
+  const owner = usePeople().get(note.ownerId)
+  // Online, a note is unsent only for a moment, which is not worth a flicker in the list.
+  const unsent = useSyncStatus(status => {
+    const { state } = saveStatusOf(status, note.id)
+    return state === "failed" || (state !== "synced" && !status.online) ? state : null
+  })
+  const facts = [formats.recent(note.updatedAt), note.shared && (owner?.displayName ?? t("shared"))]
+  return (
+    <ListRow
+      testID="note-row"
+      title={note.title}
+      subtitle={facts.filter(Boolean).join("  ·  ")}
+      leading={<PaperGlyph />}
+      detail={
+        unsent && (
+          <Badge
+            label={t("notSent")}
+            icon={saveLooks[unsent].icon}
+            tone={unsent === "failed" ? "destructive" : "warning"}
+          />
+        )
+      }
+      trailing={
+        <IconButton
+          icon="dots-vertical"
+          tone="muted"
+          label={t("noteMenu", { name: note.title })}
+          onPress={() => onMenu(note)}
+        />
+      }
+      onPress={() => openNote(note.id)}
+      onLongPress={() => onMenu(note)}
+      className="min-h-[76px] border-b border-border"
+    />
+  )
+}

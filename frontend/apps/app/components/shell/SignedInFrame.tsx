@@ -1,0 +1,13 @@
+import type { ReactElement, ReactNode } from "react"
+
+import { ScreenNotices } from "@/components/kit/Screen"
+import { LinkBanner } from "@/components/sync/SyncBanners"
+import { useSyncToasts } from "@/components/sync/useSyncToasts"
+
+const notices = <LinkBanner />
+
+/** Around every signed-in screen. Work that runs whichever screen is open is started here. */
+export function SignedInFrame({ children }: { children: ReactNode }): ReactElement {
+  useSyncToasts()
+  return <ScreenNotices value={notices}>{children}</ScreenNotices>
+}

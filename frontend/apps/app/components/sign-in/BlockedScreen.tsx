@@ -1,0 +1,51 @@
+import { useMutation } from "@tanstack/react-query"
+import type { ReactElement } from "react"
+import { View } from "react-native"
+
+import { Button } from "@/components/kit/Button"
+import { Screen } from "@/components/kit/Screen"
+import { EmptyState } from "@/components/kit/States"
+import { refreshAccount, signOut } from "@/lib/account/sign-in"
+import type { StoredSession } from "@/lib/account/stored-session"
+import { toast } from "@/lib/ui/toast"
+
+import { useT } from "./strings"
+
+/** Shown in place of the app to a non-compliant device, or to someone without a licence. */
+export function BlockedScreen({ stored }: { stored: StoredSession }): ReactElement {
+  const t = useT()
+  const { user, organization, compliance } = stored.session
+  const names = { organization: organization.name, email: user.email }
+  const recheck = useMutation({
+    mutationFn: () => refreshAccount(stored),
+    onSuccess: account => !account.licensed && toast.info(t("stillUnlicensed")),
+    onError: error => toast.error(error),
+  })
+  const explanation = compliance.compliant
+    ? { title: t("unlicensed"), message: t("unlicensedHelp", names) }
+    : { title: t("noncompliant"), message: t(compliance.reason ?? "reported", names) }
+
+  return (
+    <Screen scroll>
+      <EmptyState
+        icon={compliance.compliant ? "badge-account-alert-outline" : "shield-alert-outline"}
+        {...explanation}
+      >
+        <View className="w-full max-w-xs gap-2">
+          {compliance.compliant && (
+            <Button
+              label={t("checkAgain")}
+              busy={recheck.isPending}
+              onPress={() => recheck.mutate()}
+            />
+          )}
+          <Button
+            variant="outline"
+            label={t("backToSignIn")}
+            onPress={() => void signOut().catch(toast.error)}
+          />
+        </View>
+      </EmptyState>
+    </Screen>
+  )
+}

@@ -1,0 +1,36 @@
+import { Platform } from "react-native"
+
+import { createDevicePreferences } from "@/lib/preferences/store"
+
+interface Connection {
+  /** The address entered on a phone, or else the one that the app was built with. */
+  serverUrl: string | null
+  demoKey: string | null
+}
+
+export const useConnection = createDevicePreferences<Connection>("connection", {
+  serverUrl: process.env.EXPO_PUBLIC_SERVER_URL ?? null,
+  demoKey: null,
+})
+
+/** A browser talks to the server that served it. */
+const pageOrigin = Platform.OS === "web" && !__DEV__ ? location.origin : null
+
+export const canChooseServer = pageOrigin === null
+
+export function useServerUrl(): string | null {
+  const chosen = useConnection(connection => connection.serverUrl)
+  return pageOrigin ?? chosen
+}
+
+/** Loads the remembered address, and moves the start link's demo key out of the address bar. */
+export async function loadConnection(): Promise<void> {
+  await useConnection.persist.rehydrate()
+  if (Platform.OS !== "web") return
+  const url = new URL(location.href)
+  const demoKey = url.searchParams.get("key")
+  if (!demoKey) return
+  useConnection.setState({ demoKey })
+  url.searchParams.delete("key")
+  history.replaceState(history.state, "", url)
+}

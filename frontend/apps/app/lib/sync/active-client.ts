@@ -1,0 +1,97 @@
+import { createSyncClient } from "@sitenote/client/create-client"
+import type { SyncClient } from "@sitenote/client/sync-client"
+import { Platform } from "react-native"
+import { create } from "zustand"
+
+import { endSession, useSession } from "@/lib/account/session"
+import { refreshAccount } from "@/lib/account/sign-in"
+import { isAdmitted, type StoredSession } from "@/lib/account/stored-session"
+import { loadPreferencesOf } from "@/lib/preferences/store"
+import { queryClient } from "@/lib/ui/query-client"
+import { toast } from "@/lib/ui/toast"
+
+import { followDevice } from "./device-signals"
+import { wipes } from "./sign-out"
+import { storageOf } from "./storage"
+
+interface ActiveClient {
+  client: SyncClient | null
+  /** One person's store is being closed or another's opened. Nothing of either is shown. */
+  switching: boolean
+}
+
+export const useActiveClient = create<ActiveClient>(() => ({ client: null, switching: false }))
+
+let running: { client: SyncClient; release: () => void } | null = null
+let switches = Promise.resolve()
+
+function clientFor({ serverUrl, session, confirmedAt }: StoredSession): SyncClient {
+  const locks = Platform.OS === "web" ? navigator.locks : undefined
+  return createSyncClient({
+    serverUrl,
+    confirmedAt,
+    token: session.token,
+    user: session.user,
+    offlineDays: session.organization.offlineDays,
+    storage: storageOf(session.user.id),
+    openSocket: (url, protocols) => new WebSocket(url, protocols),
+    lock: locks && (async (name, work) => locks.request(name, work)),
+  })
+}
+
+async function open(stored: StoredSession): Promise<void> {
+  await loadPreferencesOf(stored.session.user.id)
+  const client = clientFor(stored)
+  // Without a signal the account stays as it was last seen.
+  const refresh = () => void refreshAccount(stored).catch(() => {})
+  const subscriptions = [
+    followDevice(client),
+    client.on("listsChanged", () => void queryClient.invalidateQueries({ queryKey: ["lists"] })),
+    client.on("connected", () => {
+      refresh()
+      void queryClient.invalidateQueries({ predicate: query => query.queryKey[0] !== "lists" })
+    }),
+    client.status.subscribe(({ sessionEnded }, before) => {
+      if (!sessionEnded || before.sessionEnded) return
+      if (sessionEnded === "unauthenticated") void endSession({ expired: true })
+      else refresh()
+    }),
+  ]
+  running = { client, release: () => subscriptions.forEach(stop => stop()) }
+}
+
+/** Signing out wipes what the server has. A session that merely ended keeps everything. */
+async function close(stored: StoredSession, signedOut: boolean): Promise<void> {
+  const client = running?.client
+  running?.release()
+  running = null
+  if (!signedOut) return client?.close()
+  await (client ?? clientFor(stored)).signOut()
+  await Promise.all([...wipes].map(wipe => wipe(stored.session.user.id)))
+}
+
+function switchTo(next: StoredSession | null, last: StoredSession | null, expired: boolean): void {
+  useActiveClient.setState({ client: null, switching: true })
+  const thisSwitch = switches
+    .then(() => last && close(last, !next && !expired))
+    .catch(toast.error)
+    .then(() => {
+      queryClient.clear()
+      return next && isAdmitted(next) ? open(next) : undefined
+    })
+    .catch(toast.error)
+    .then(() => {
+      if (switches !== thisSwitch) return
+      useActiveClient.setState({ client: running?.client ?? null, switching: false })
+    })
+  switches = thisSwitch
+}
+
+/** Keeps one sync client running for whoever is signed in and admitted. */
+export function followSession(): void {
+  const identity = (stored: StoredSession | null) =>
+    stored && `${stored.session.token} ${isAdmitted(stored)}`
+  useSession.subscribe(({ current, expired }, before) => {
+    if (identity(current) !== identity(before.current)) switchTo(current, before.current, expired)
+  })
+}
