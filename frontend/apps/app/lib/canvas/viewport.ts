@@ -55,7 +55,7 @@ export class Viewport {
   readonly subscribe = this.moved.subscribe
   readonly onSettled = this.settled.subscribe
 
-  constructor(readonly pixelRatio: number) {}
+  constructor(public pixelRatio: number) {}
 
   /** The scale at which the whole page shows. */
   get fitScale(): number {
@@ -64,9 +64,11 @@ export class Viewport {
     return Math.min(room(this.size.width) / widthPt, room(this.size.height) / heightPt)
   }
 
-  setSize(width: number, height: number): void {
-    if (width === this.size.width && height === this.size.height) return
+  setSize(width: number, height: number, pixelRatio: number = this.pixelRatio): void {
+    const { size } = this
+    if (width === size.width && height === size.height && pixelRatio === this.pixelRatio) return
     this.size = { width, height }
+    this.pixelRatio = pixelRatio
     this.reframe()
   }
 
@@ -122,6 +124,14 @@ export class Viewport {
     this.reframe()
   }
 
+  /** Follows a short rest by itself. Call it when the fingers lift, to sharpen without that wait. */
+  settle(): void {
+    if (this.isSettled) return
+    clearTimeout(this.settleTimer)
+    this.isSettled = true
+    this.settled.emit()
+  }
+
   private reframe(): void {
     const { framing, page } = this
     if (framing === null) return this.moveTo(this.exact)
@@ -154,13 +164,10 @@ export class Viewport {
     this.matrix = viewMatrix(this.page, this.view)
     this.isSettled = false
     clearTimeout(this.settleTimer)
-    this.settleTimer = setTimeout(() => {
-      this.isSettled = true
-      this.settled.emit()
-    }, SETTLE_MS)
+    this.settleTimer = setTimeout(() => this.settle(), SETTLE_MS)
     this.moved.emit()
   }
 }
 
-/** Pass `PixelRatio.get()`, so that ink is as sharp as the screen allows. */
+/** The canvas that shows it gives it its page, its size and the screen's pixel ratio. */
 export const createViewport = (pixelRatio = 1): Viewport => new Viewport(pixelRatio)

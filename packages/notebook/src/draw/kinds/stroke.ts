@@ -16,7 +16,7 @@ const TOLERANCE = 0.015
 /** The most that a curve swings out from the points it joins, as a share of their spacing. */
 const MOST_SWING = 0.15
 
-/** In full detail, for a reader that may be zoomed to any size. The screen has `traceStrokes`. */
+/** In full detail, for a reader that may be zoomed to any size. The screen has `traceStroke`. */
 export function drawStroke(stroke: Stroke): PathDrawable[] {
   const spine = spineOf(decodeInk(stroke.ink), stroke)
   const lines = uncutLines(spine, stroke.cuts).map(line => transformLine(stroke.transform, line))

@@ -1,0 +1,10 @@
+import { Platform, type ViewStyle } from "react-native"
+
+/** With no size, a view is transformed about its parent's origin. Its children overflow it. */
+export const ANCHOR: ViewStyle = { position: "absolute", left: 0, top: 0, width: 0, height: 0 }
+
+/** Lets a browser move a view without painting it again, as a phone always does. */
+export const MOVING: ViewStyle =
+  Platform.select<object>({ web: { willChange: "transform, opacity" } }) ?? {}
+
+export const MOVING_ANCHOR: ViewStyle = { ...ANCHOR, ...MOVING }
