@@ -24,6 +24,15 @@ export default defineConfig({
           globalSetup: "backend/api/src/testing/global-setup.ts",
         },
       },
+      {
+        // These need programs from outside npm, such as SeaweedFS. `.ci/run` installs and runs them.
+        extends: true,
+        test: {
+          name: "cluster",
+          include: ["{backend,frontend/packages}/**/*.cluster.ts"],
+          globalSetup: "backend/api/src/testing/global-setup.ts",
+        },
+      },
     ],
   },
 })

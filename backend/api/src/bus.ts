@@ -18,6 +18,15 @@ type Topic = keyof BusTopics
 type Listener<Payload> = (payload: Payload) => unknown
 
 const CHANNEL = "sitenote"
+const NODE_NAME = "sitenote node"
+
+/** Every running node keeps a listening connection open. */
+export async function countRunningNodes(sql: Sql): Promise<number> {
+  const listeners = await sql`
+    select from pg_stat_activity
+    where datname = current_database() and application_name = ${NODE_NAME} and query like 'listen%'`
+  return listeners.count
+}
 
 /**
  * Carries hints between nodes over LISTEN/NOTIFY. A message must stay under 8,000 bytes, and may
@@ -33,7 +42,7 @@ export class Bus {
     databaseUrl: string,
     private readonly logger: Logger
   ) {
-    this.sql = connect(databaseUrl, 1)
+    this.sql = connect(databaseUrl, 1, { connection: { application_name: NODE_NAME } })
   }
 
   async start(): Promise<void> {

@@ -19,6 +19,18 @@ program
   .argument("<email>", "whose rights the token has")
   .action(async email => (await import("./cli/token")).printToken(email))
 
+program
+  .command("org")
+  .description("manage organizations")
+  .command("create")
+  .description("add an organization and its first admin; a secret is read from OIDC_CLIENT_SECRET")
+  .requiredOption("--name <name>", "the company's name")
+  .requiredOption("--issuer <url>", "the issuer of its OpenID Connect directory")
+  .requiredOption("--client-id <id>", "the app's client id in that directory")
+  .requiredOption("--admin-subject <sub>", "the first admin's `sub` claim")
+  .requiredOption("--admin-email <email>", "the first admin's email address")
+  .action(async options => (await import("./cli/organization")).addOrganization(options))
+
 try {
   await program.parseAsync()
 } catch (error) {

@@ -16,6 +16,7 @@ export interface RunningServer {
 }
 
 const DRAIN_MS = 10_000
+const IDLE_MS = 600_000
 
 export async function startServer(settings: Settings): Promise<RunningServer> {
   const database = await openDatabase(settings)
@@ -29,7 +30,7 @@ export async function startServer(settings: Settings): Promise<RunningServer> {
   try {
     // Before the routes register their hooks, so that sockets are closed by the time it runs.
     lifecycle.onShutdown(() => drain(http))
-    http.on("request", createListener(services))
+    http.setTimeout(IDLE_MS).on("request", createListener(services))
     await seedDemo(services.db)
     await lifecycle.start()
     await listen(http, settings)

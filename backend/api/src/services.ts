@@ -5,6 +5,7 @@ import type { Sql } from "postgres"
 import { Bus } from "./bus"
 import { connect, type Database, queryBuilder } from "./db/database"
 import { DrawingLibrary } from "./drawings/library"
+import { Jobs } from "./jobs"
 import { Lifecycle } from "./lifecycle"
 import { createLogger } from "./logger"
 import type { Settings } from "./settings"
@@ -20,6 +21,7 @@ export interface Services {
   /** The pool under `db`. drizzle has set it to pass dates and JSON as plain strings. */
   sql: Sql
   bus: Bus
+  jobs: Jobs
   blobs: BlobStore
   drawings: DrawingLibrary
   metrics: Registry
@@ -47,6 +49,10 @@ export function createServices(settings: Settings, databaseUrl: string): Service
   const drawings = new DrawingLibrary({ settings, db, blobs, logger })
   lifecycle.onShutdown(() => drawings.close())
 
+  const jobs = new Jobs(databaseUrl, db, logger)
+  lifecycle.onStart(() => jobs.start())
+  lifecycle.onShutdown(() => jobs.stop())
+
   return {
     settings,
     logger,
@@ -54,6 +60,7 @@ export function createServices(settings: Settings, databaseUrl: string): Service
     db,
     sql,
     bus,
+    jobs,
     blobs,
     drawings,
     metrics: new Registry(),

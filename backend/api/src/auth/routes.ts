@@ -2,16 +2,21 @@ import { Account, Directory, Session, SignInRequest } from "@sitenote/notebook/a
 import { type AnyElysia, Elysia } from "elysia"
 import { buildAuthorizationUrl } from "openid-client"
 import { z } from "zod"
+import { deleteExpiredDemoRecords } from "../demo/records"
 import { noContent } from "../http/replies"
 import type { Services } from "../services"
 import { bearerToken } from "./authenticated"
 import { Directories } from "./directories"
-import { closeSession, identify } from "./sessions"
+import { closeSession, deleteExpiredSessions, identify } from "./sessions"
 import { signIn } from "./sign-in"
 
 export function authRoutes(services: Services): AnyElysia {
-  const { db, bus } = services
+  const { db, bus, jobs } = services
   const directories = new Directories(services)
+  jobs.every("forget-expired-sign-ins", "10 * * * *", async () => {
+    await deleteExpiredSessions(db)
+    await deleteExpiredDemoRecords(db)
+  })
 
   return new Elysia({ tags: ["Sign-in"] })
     .get("/auth/directories", () => directories.list(), {

@@ -1,7 +1,7 @@
 import type { PgDatabase } from "drizzle-orm/pg-core"
 import { drizzle, type PostgresJsQueryResultHKT } from "drizzle-orm/postgres-js"
 import { migrate } from "drizzle-orm/postgres-js/migrator"
-import postgres, { type Sql } from "postgres"
+import postgres, { type Options, type Sql } from "postgres"
 import { packagePath } from "../paths"
 
 /** The pool, or a transaction on it. */
@@ -10,8 +10,14 @@ export type Database = PgDatabase<PostgresJsQueryResultHKT>
 /** Keys of the advisory locks that are held for a whole connection. */
 export const locks = { migration: 7_461_001, embeddedCluster: 7_461_002 }
 
-export function connect(url: string, max: number): Sql {
-  return postgres(url, { max, onnotice: () => {}, connect_timeout: 10, max_lifetime: null })
+export function connect(url: string, max: number, options?: Options<Record<never, never>>): Sql {
+  return postgres(url, {
+    max,
+    onnotice: () => {},
+    connect_timeout: 10,
+    max_lifetime: null,
+    ...options,
+  })
 }
 
 export function queryBuilder(sql: Sql): Database {

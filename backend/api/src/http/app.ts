@@ -10,9 +10,11 @@ import { mediaRoutes } from "../media/routes"
 import type { Services } from "../services"
 import { ApiError, asRefusal } from "./errors"
 import { healthRoutes } from "./health"
+import { metricsRoutes } from "./metrics"
 
 const features: ((services: Services) => AnyElysia)[] = [
   healthRoutes,
+  metricsRoutes,
   authRoutes,
   accountRoutes,
   folderRoutes,
@@ -41,11 +43,9 @@ export function createApp(services: Services): AnyElysia {
   const app = new Elysia({ adapter: node() })
     .onError({ as: "global" }, ({ error, request, path }) => {
       const refusal = asRefusal(error)
-      if (!refusal)
-        services.logger.error({ err: error, method: request.method, path }, "Request failed")
-      const { status, code, message } =
-        refusal ?? new ApiError(500, "internal", "The server failed; try again")
-      return Response.json({ code, message }, { status })
+      if (refusal) return refusal.toReply()
+      services.logger.error({ err: error, method: request.method, path }, "Request failed")
+      return new ApiError(500, "internal", "The server failed; try again").toReply()
     })
     .use(apiDocument())
   for (const routes of features) app.use(routes(services))

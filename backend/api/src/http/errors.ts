@@ -10,6 +10,10 @@ export class ApiError extends Error {
   ) {
     super(message)
   }
+
+  toReply(): Response {
+    return Response.json({ code: this.code, message: this.message }, { status: this.status })
+  }
 }
 
 export function notFound(what: string): ApiError {
@@ -25,10 +29,10 @@ export function invalid(message: string): ApiError {
 }
 
 /** The largest request body, other than the bytes of an upload. */
-export const MAX_BODY_MB = 16
+export const MAX_BODY_BYTES = 16 * 2 ** 20
 
 export function bodyTooLarge(): ApiError {
-  return new ApiError(413, "too_large", `A request holds at most ${MAX_BODY_MB} MB`)
+  return new ApiError(413, "too_large", `A request holds at most ${MAX_BODY_BYTES / 2 ** 20} MB`)
 }
 
 interface Issue {

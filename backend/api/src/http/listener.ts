@@ -4,8 +4,10 @@ import { demoDirectoryHandler } from "../demo/handler"
 import { DEMO_PATH } from "../demo/state"
 import type { Services } from "../services"
 import { createApp } from "./app"
-import { MAX_BODY_MB } from "./errors"
+import { bodyTooLarge, MAX_BODY_BYTES } from "./errors"
 import { APP_PATH, webAppHandler } from "./web-app"
+
+const refuseLargeBody = toNodeHandler(() => bodyTooLarge().toReply()) as RequestListener
 
 /** Sends each request to the API, the browser app or the demo directory. */
 export function createListener(services: Services): RequestListener {
@@ -13,21 +15,25 @@ export function createListener(services: Services): RequestListener {
   const apiHandler = (maxRequestBodySize?: number) =>
     toNodeHandler(request => app.fetch(request), { maxRequestBodySize }) as RequestListener
 
-  const api = apiHandler(MAX_BODY_MB * 2 ** 20)
+  const api = apiHandler(MAX_BODY_BYTES)
   // An upload is streamed, and its route counts the bytes.
   const upload = apiHandler()
   const webApp = webAppHandler(services.settings.webDir)
   const demoDirectory = demoDirectoryHandler(services.db, api)
 
-  const handlerFor = ({ method, url = "" }: IncomingMessage) => {
+  const handlerFor = ({ method, headers, url = "" }: IncomingMessage) => {
     const [path = ""] = url.split("?", 1)
     if (path === "/" || path === APP_PATH || path.startsWith(`${APP_PATH}/`)) return webApp
     if (path.startsWith(`${DEMO_PATH}/`)) return demoDirectory
-    return method === "PUT" && /^\/media\/[\w-]+$/.test(path) ? upload : api
+    if (method === "PUT" && /^\/media\/[\w-]+$/.test(path)) return upload
+    return Number(headers["content-length"]) > MAX_BODY_BYTES ? refuseLargeBody : api
   }
 
   return async (request, response) => {
     response.setHeader("x-content-type-options", "nosniff")
+    // A body that was abandoned half-way would block the connection's next request.
+    const { socket } = request
+    response.once("finish", () => request.destroyed && !request.complete && socket.destroySoon())
     try {
       await handlerFor(request)(request, response)
     } catch (err) {

@@ -1,5 +1,5 @@
 import { randomUUID } from "node:crypto"
-import { mkdtemp, rm } from "node:fs/promises"
+import { mkdtemp, readFile, rm } from "node:fs/promises"
 import { tmpdir } from "node:os"
 import { join } from "node:path"
 import { connect, migrateDatabase } from "../db/database"
@@ -18,7 +18,12 @@ async function execute(url: string, statement: string): Promise<void> {
 export default async function startTestPostgres(): Promise<() => Promise<void>> {
   const dir = await mkdtemp(join(tmpdir(), "sitenote-postgres-"))
   const cluster = await openEmbeddedDatabase(dir, ["fsync=off", "max_connections=300"])
+  // An interrupted run skips its teardown, and would leave the cluster running.
+  const pid = parseInt(await readFile(join(dir, "postgres/postmaster.pid"), "utf8"))
+  const abandon = () => process.kill(pid, "SIGQUIT")
+  process.once("exit", abandon)
   const stop = async () => {
+    process.off("exit", abandon)
     await cluster.close()
     await rm(dir, { recursive: true })
   }
