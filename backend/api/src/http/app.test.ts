@@ -23,7 +23,7 @@ test.each([
 })
 
 test("a body past the limit is refused, naming the limit", async () => {
-  expect(await post(" ".repeat(17 * 2 ** 20))).toEqual([413, "A request holds at most 16 MB"])
+  expect(await post(" ".repeat(33 * 2 ** 20))).toEqual([413, "A request holds at most 32 MB"])
 })
 
 test("an unknown route is an error like any other", async () => {

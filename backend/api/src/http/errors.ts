@@ -1,3 +1,4 @@
+import { MAX_SYNC_BYTES } from "@sitenote/notebook/protocol/frames"
 import { NotFoundError, ParseError, ValidationError } from "elysia"
 import { ZodError } from "zod"
 
@@ -29,7 +30,7 @@ export function invalid(message: string): ApiError {
 }
 
 /** The largest request body, other than the bytes of an upload. */
-export const MAX_BODY_BYTES = 16 * 2 ** 20
+export const MAX_BODY_BYTES = MAX_SYNC_BYTES
 
 export function bodyTooLarge(): ApiError {
   return new ApiError(413, "too_large", `A request holds at most ${MAX_BODY_BYTES / 2 ** 20} MB`)
