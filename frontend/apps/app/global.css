@@ -14,6 +14,7 @@
       --color-outline: #8a8a93;
       --color-desk: #e4e4e7;
       --color-paper: #ffffff;
+      --color-guide: #2563eb;
       --color-scrim: #09090b66;
       --color-destructive: #b91c1c;
       --color-destructive-surface: #fef2f2;
@@ -34,6 +35,7 @@
       --color-outline: #71717a;
       --color-desk: #18181b;
       --color-paper: #ffffff;
+      --color-guide: #2563eb;
       --color-scrim: #000000b3;
       --color-destructive: #f87171;
       --color-destructive-surface: #2c1214;

@@ -26,7 +26,7 @@ export interface Drag {
 export interface InputTarget {
   view: ViewMover
   /** Whether a finger that lands here works the tool, rather than moving the page. */
-  fingerWorks(at: Vec): boolean
+  fingerWorks(at: Sample): boolean
   begin(contact: Contact): Drag | null
   /** A finger that was there to move the page lifted without moving it. */
   tap(at: Sample): void

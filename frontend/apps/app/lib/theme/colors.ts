@@ -12,6 +12,7 @@ const variables = {
   outline: "--color-outline",
   desk: "--color-desk",
   paper: "--color-paper",
+  guide: "--color-guide",
   destructive: "--color-destructive",
   warning: "--color-warning",
   success: "--color-success",
