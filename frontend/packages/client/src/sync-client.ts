@@ -1,6 +1,7 @@
 import type { Folder } from "@sitenote/notebook/account/folder"
 import type { User } from "@sitenote/notebook/account/user"
 import type { Detour, NoteEvent } from "@sitenote/notebook/model/events"
+import type { NoteSummary } from "@sitenote/notebook/protocol/note"
 import type { PageContent } from "@sitenote/notebook/state/content"
 import type { Outline } from "@sitenote/notebook/state/outline"
 import type { AxiosAdapter } from "axios"
@@ -26,15 +27,7 @@ export interface SyncClientOptions {
   adapter?: AxiosAdapter
 }
 
-export interface ListedNote {
-  id: string
-  folderId: string
-  title: string
-  ownerId: string
-  shared: boolean
-  updatedAt: string
-  version: number
-}
+export type ListedNote = NoteSummary
 
 export interface NewNote {
   folder: Pick<Folder, "id" | "teamId">
@@ -114,7 +107,7 @@ export interface SyncClient {
   copyToNote(keptId: string, note: Omit<NewNote, "events">): Promise<ListedNote>
   discard(keptId: string): Promise<void>
 
-  /** Durable, and sent in the outbox's order. Gives the id that `requestDone` names. */
+  /** Durable, and sent after what was queued for its note. Gives the id that `requestDone` names. */
   queueRequest(request: QueuedRequest): string
   queuedRequests(topic: string): Promise<{ id: string; request: QueuedRequest }[]>
   /** For the uploader. Call it again whenever the answer changes; until then `afterMedia` waits. */

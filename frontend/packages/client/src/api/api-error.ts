@@ -15,7 +15,7 @@ export const offlineError = (): ApiError =>
 const SESSION_CODES = ["unlicensed", "device_noncompliant"]
 
 /** The server no longer accepts this sign-in, whatever is asked. */
-export const endsSession = (error: unknown): error is ApiError =>
+export const endsSession = (error: unknown): boolean =>
   error instanceof ApiError && (error.status === 401 || SESSION_CODES.includes(error.code))
 
 /**
