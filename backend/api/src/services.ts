@@ -7,7 +7,9 @@ import { connect, type Database, queryBuilder } from "./db/database"
 import { DrawingLibrary } from "./drawings/library"
 import { Jobs } from "./jobs"
 import { Lifecycle } from "./lifecycle"
+import { NoteLog } from "./log/note-log"
 import { createLogger } from "./logger"
+import { Hub } from "./realtime/hub"
 import type { Settings } from "./settings"
 import type { BlobStore } from "./storage/blob-store"
 import { openBlobStore } from "./storage/open-store"
@@ -24,6 +26,8 @@ export interface Services {
   jobs: Jobs
   blobs: BlobStore
   drawings: DrawingLibrary
+  log: NoteLog
+  hub: Hub
   metrics: Registry
   /** The one HTTP server. Its `upgrade` event is left to the socket. */
   http: Server
@@ -53,6 +57,11 @@ export function createServices(settings: Settings, databaseUrl: string): Service
   lifecycle.onStart(() => jobs.start())
   lifecycle.onShutdown(() => jobs.stop())
 
+  const metrics = new Registry()
+  const core = { db, sql, bus, logger, lifecycle, metrics }
+  const log = new NoteLog(core)
+  const hub = new Hub(core, log)
+
   return {
     settings,
     logger,
@@ -63,7 +72,9 @@ export function createServices(settings: Settings, databaseUrl: string): Service
     jobs,
     blobs,
     drawings,
-    metrics: new Registry(),
+    log,
+    hub,
+    metrics,
     http,
   }
 }

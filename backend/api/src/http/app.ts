@@ -6,7 +6,10 @@ import { accountRoutes } from "../accounts/routes"
 import { authRoutes } from "../auth/routes"
 import { drawingRoutes } from "../drawings/routes"
 import { folderRoutes } from "../folders/routes"
+import { logRoutes } from "../log/routes"
 import { mediaRoutes } from "../media/routes"
+import { noteRoutes } from "../notes/routes"
+import { realtimeRoutes } from "../realtime/routes"
 import type { Services } from "../services"
 import { ApiError, asRefusal } from "./errors"
 import { healthRoutes } from "./health"
@@ -18,6 +21,9 @@ const features: ((services: Services) => AnyElysia)[] = [
   authRoutes,
   accountRoutes,
   folderRoutes,
+  noteRoutes,
+  logRoutes,
+  realtimeRoutes,
   mediaRoutes,
   drawingRoutes,
 ]

@@ -1,0 +1,125 @@
+import { setImmediate } from "node:timers/promises"
+import type { Item } from "@sitenote/notebook/items/item"
+import { isAddEvent, type LoggedEvent } from "@sitenote/notebook/model/events"
+import { type Pack, packItems, unpackItems } from "@sitenote/notebook/protocol/snapshot"
+import { applyToContent, createContent } from "@sitenote/notebook/state/content"
+import { and, eq, max, type SQL, sql } from "drizzle-orm"
+import type { Database } from "../db/database"
+import { eventsOf, readHead, readRuns } from "./store"
+import { logColumnOf, pagePacks } from "./tables"
+
+/** Small enough that reading or writing one does not hold up live ink. */
+const ITEMS_PER_PACK = 1000
+
+/** One log's share of one page. */
+export interface PageLog {
+  noteId: string
+  pageId: string
+  log: string
+}
+
+const packsOf = ({ noteId, pageId, log }: PageLog): SQL | undefined =>
+  and(
+    eq(pagePacks.noteId, noteId),
+    eq(pagePacks.pageId, pageId),
+    eq(pagePacks.log, logColumnOf(log))
+  )
+
+export interface StoredPacks {
+  /** The number up to which they hold the log. */
+  seq: number
+  bodies: string[]
+}
+
+export async function readPacks(db: Database, page: PageLog): Promise<StoredPacks> {
+  const rows = await db
+    .select({ seq: pagePacks.seq, body: pagePacks.body })
+    .from(pagePacks)
+    .where(packsOf(page))
+    .orderBy(pagePacks.position)
+  return {
+    seq: rows.reduce((seq, row) => Math.max(seq, row.seq), 0),
+    bodies: rows.map(row => row.body),
+  }
+}
+
+/** Yields to other work after each pack. */
+export async function unpackAll(bodies: readonly string[]): Promise<Item[][]> {
+  const packs: Item[][] = []
+  for (const body of bodies) {
+    packs.push(unpackItems(JSON.parse(body) as Pack))
+    await setImmediate()
+  }
+  return packs
+}
+
+const changesItems = (event: LoggedEvent): boolean =>
+  !isAddEvent(event) && (event.type.startsWith("item.") || event.type === "layer.merge")
+
+/**
+ * Folds a page's tail into its packs. New items go into new packs, and the old packs are read only
+ * if something in them may have changed, so plain writing costs the same on a page of any size.
+ */
+export function foldTail(db: Database, page: PageLog): Promise<void> {
+  const { noteId, pageId, log } = page
+  return db.transaction(async tx => {
+    const [lock] = await tx.execute<{ won: boolean }>(
+      sql`select pg_try_advisory_xact_lock(hashtextextended(${noteId + pageId + log}, 0)) as won`
+    )
+    if (!lock!.won) return
+    const [last] = await tx
+      .select({
+        seq: max(pagePacks.seq),
+        nextZ: max(pagePacks.nextZ),
+        position: max(pagePacks.position),
+      })
+      .from(pagePacks)
+      .where(packsOf(page))
+    const upTo = (await readHead(tx, noteId, false))?.seqs[log] ?? 0
+    const runs: LoggedEvent[][] = []
+    for await (const run of readRuns(tx, { ...page, after: last!.seq ?? 0, upTo }))
+      runs.push(eventsOf(run))
+    if (runs.length === 0) return
+
+    const editsOld = runs.some(events => events.some(changesItems))
+    const old = editsOld ? await unpackAll((await readPacks(tx, page)).bodies) : []
+    const content = createContent(old.flat())
+    const oldCount = content.items.size
+    content.nextZ = last!.nextZ ?? 0
+    for (const events of runs) {
+      for (const event of events) applyToContent(content, event)
+      await setImmediate()
+    }
+
+    const changed = new Map<number, Item[]>()
+    old.forEach((items, position) => {
+      const now = items.map(item => content.items.get(item.id)!)
+      if (now.some((item, i) => item !== items[i])) changed.set(position, now)
+    })
+    const added = [...content.items.values()].slice(oldCount)
+    let position = (last!.position ?? -1) + 1
+    // Even an empty pack is written if need be, to record how far the packs reach.
+    for (let i = 0; i < added.length || changed.size === 0; i += ITEMS_PER_PACK) {
+      changed.set(position++, added.slice(i, i + ITEMS_PER_PACK))
+    }
+
+    for (const [position, items] of changed) {
+      const body = JSON.stringify(packItems(items))
+      await tx
+        .insert(pagePacks)
+        .values({
+          noteId,
+          pageId,
+          log: logColumnOf(log),
+          position,
+          seq: upTo,
+          nextZ: content.nextZ,
+          body,
+        })
+        .onConflictDoUpdate({
+          target: [pagePacks.noteId, pagePacks.pageId, pagePacks.log, pagePacks.position],
+          set: { seq: upTo, nextZ: content.nextZ, body: sql`excluded.body` },
+        })
+    }
+  })
+}

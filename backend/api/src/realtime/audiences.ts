@@ -1,0 +1,59 @@
+import { SHARED_LOG } from "@sitenote/notebook/state/outline"
+import type { Entry } from "../log/judge"
+import { eventsFrame } from "./catch-up"
+
+const FRAME_CHARACTERS = 256 * 1024
+
+export interface Listener {
+  readonly userId: string
+  readonly peerId: string
+  /** One commit's frames, none of which may be left out. */
+  hear(frames: readonly Buffer[]): void
+  /** A frame that matters only now, and is skipped for a reader that lags. */
+  glimpse(frame: Buffer): void
+}
+
+function framesOf(noteId: string, entries: readonly Entry[]): Buffer[] {
+  const frames: Buffer[] = []
+  for (let start = 0, end = 0; start < entries.length; start = end) {
+    for (let size = 0; end < entries.length && size < FRAME_CHARACTERS; end++) {
+      size += entries[end]!.body.length
+    }
+    const bodies = entries.slice(start, end).map(entry => entry.body)
+    frames.push(Buffer.from(eventsFrame(noteId, bodies.join())))
+  }
+  return frames
+}
+
+/** Who on this node follows which note. */
+export class Audiences {
+  private readonly byNote = new Map<string, Set<Listener>>()
+
+  of(noteId: string): Iterable<Listener> {
+    return this.byNote.get(noteId) ?? []
+  }
+
+  add(noteId: string, listener: Listener): void {
+    this.byNote.set(noteId, (this.byNote.get(noteId) ?? new Set()).add(listener))
+  }
+
+  remove(noteId: string, listener: Listener): void {
+    const listeners = this.byNote.get(noteId)
+    if (listeners?.delete(listener) && listeners.size === 0) this.byNote.delete(noteId)
+  }
+
+  /** The frames are made once for all readers, and once more for each owner of a private entry. */
+  fanOut(noteId: string, entries: readonly Entry[]): void {
+    const logs = new Set(entries.map(entry => entry.log))
+    const made = new Map<string, Buffer[]>()
+    for (const listener of this.of(noteId)) {
+      const own = logs.has(listener.userId) ? listener.userId : SHARED_LOG
+      let frames = made.get(own)
+      if (!frames) {
+        const readable = entries.filter(({ log }) => log === SHARED_LOG || log === own)
+        made.set(own, (frames = framesOf(noteId, readable)))
+      }
+      if (frames.length > 0) listener.hear(frames)
+    }
+  }
+}

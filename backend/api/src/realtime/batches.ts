@@ -1,0 +1,52 @@
+import { eventIdSchema } from "@sitenote/notebook/model/values"
+import {
+  MAX_BATCHES_AT_ONCE,
+  type OutgoingBatch,
+  outgoingBatchSchema,
+  type Rejection,
+  type Verdict,
+} from "@sitenote/notebook/protocol/frames"
+import type { GoneCode } from "@sitenote/notebook/protocol/frames"
+import type { Writer } from "@sitenote/notebook/state/admit"
+import { z } from "zod"
+import { asRefusal } from "../http/errors"
+import type { Outcome } from "../log/judge"
+import type { NoteLog } from "../log/note-log"
+import { EPOCH_CHANGED, gone } from "../log/refusals"
+import type { Reader } from "../media/access"
+
+/** Only the ids are required of a frame: one malformed batch must not block those behind it. */
+export const batchListSchema = z
+  .array(z.looseObject({ id: eventIdSchema }))
+  .max(MAX_BATCHES_AT_ONCE)
+
+export type CheckedBatch = OutgoingBatch | Rejection
+
+export function checkBatch(raw: { id: string }): CheckedBatch {
+  const parsed = outgoingBatchSchema.safeParse(raw)
+  return parsed.success
+    ? parsed.data
+    : { id: raw.id, code: "invalid_request", message: asRefusal(parsed.error)!.message }
+}
+
+export const noteIdsOf = (batches: readonly CheckedBatch[]): string[] =>
+  batches.flatMap(batch => ("noteId" in batch ? batch.noteId : []))
+
+export interface Sender {
+  author: Reader
+  rightTo(noteId: string): Writer | GoneCode
+  answer(verdict: Verdict): void
+  fail(error: unknown): void
+}
+
+/** Hands a batch to its note. Nothing here waits, so batches reach the note in the order given. */
+export function submitBatch(log: NoteLog, sender: Sender, batch: CheckedBatch): void {
+  if ("code" in batch) return sender.answer(batch)
+  const { id, noteId, epoch = log.epoch } = batch
+  const settle = (outcome: Outcome): void =>
+    sender.answer("code" in outcome ? { id, ...outcome } : { id, epoch, ...outcome })
+  if (epoch !== log.epoch) return settle(EPOCH_CHANGED)
+  const writer = sender.rightTo(noteId)
+  if (typeof writer === "string") return settle(gone(writer))
+  log.room(noteId).submit({ author: sender.author, writer, batch, settle, fail: sender.fail })
+}

@@ -1,0 +1,284 @@
+import { randomUUID } from "node:crypto"
+import {
+  CloseCode,
+  type GoneCode,
+  MAX_SUBSCRIPTIONS,
+  presenceFrameSchema,
+  type ServerFrame,
+  type Subscription,
+  subscriptionSchema,
+  type Verdict,
+} from "@sitenote/notebook/protocol/frames"
+import type { Writer } from "@sitenote/notebook/state/admit"
+import { type Actor, authenticate } from "../auth/sessions"
+import { ApiError, asRefusal, invalid } from "../http/errors"
+import { accessToNotes } from "../notes/access"
+import { batchListSchema, checkBatch, type CheckedBatch, noteIdsOf, submitBatch } from "./batches"
+import { resetFor } from "./catch-up"
+import { Follower } from "./follower"
+import type { Hub } from "./hub"
+import { Intake } from "./intake"
+import type { Link } from "./link"
+import { Outlet } from "./outlet"
+import type { Identity } from "./presence"
+
+/** What a frame counts as against the limit on events. Most go to every reader, or to the database. */
+const COSTS: Record<string, number> = { "stroke.append": 0, presence: 20 }
+const OTHER_COST = 100
+const MAX_REMEMBERED_RIGHTS = 1000
+
+type Task = () => Promise<unknown> | void
+
+export const closeCodeOf = (refusal: ApiError): number =>
+  refusal.status === 401 ? CloseCode.unauthenticated : CloseCode.forbidden
+
+/** One signed-in device. Its frames are handled strictly one after another. */
+export class Connection {
+  readonly peerId = randomUUID()
+  checkedAt = Date.now()
+  private readonly outlet: Outlet
+  private readonly intake: Intake
+  private readonly followers = new Map<string, Follower>()
+  /** Notes that the device was last found to have access to. */
+  private readonly rights = new Map<string, Writer>()
+  private readonly tasks: Task[] = []
+  private isWorking = false
+  private isListening = true
+  private verdicts: Verdict[] = []
+
+  constructor(
+    private readonly hub: Hub,
+    public actor: Actor,
+    private readonly token: string,
+    link: Link
+  ) {
+    this.intake = new Intake(link)
+    this.outlet = new Outlet(link, wasSlow => {
+      for (const noteId of this.followers.keys()) this.unsubscribe(noteId)
+      hub.disconnected(this, wasSlow)
+    })
+  }
+
+  send(frame: ServerFrame | string): void {
+    this.outlet.send([typeof frame === "string" ? frame : JSON.stringify(frame)])
+  }
+
+  close(code: number, reason: string): void {
+    this.flushVerdicts()
+    this.outlet.close(code, reason)
+  }
+
+  /** The transport has ended. */
+  closed(): void {
+    this.outlet.close(CloseCode.goingAway, "")
+  }
+
+  /** Takes no more frames, so that those under way can be answered before a shutdown. */
+  stopListening(): void {
+    this.isListening = false
+  }
+
+  receive(text: string): void {
+    if (!this.isListening) return
+    const size = text.length
+    this.intake.hold(size)
+    this.tasks.push(() => this.handle(text, () => this.intake.hold(-size)))
+    this.work()
+  }
+
+  /** Checks the sign-in and every note again, ahead of any frames that are waiting. */
+  recheck(announce: boolean = false): void {
+    this.checkedAt = Date.now()
+    this.tasks.unshift(async () => {
+      try {
+        this.actor = await authenticate(this.hub.db, this.token)
+      } catch (error) {
+        if (error instanceof ApiError) return this.close(closeCodeOf(error), error.code)
+        throw error
+      }
+      this.rights.clear()
+      await this.recheckNotes([...this.followers.keys()], announce)
+    })
+    this.work()
+  }
+
+  noteChanged(noteId: string): void {
+    if (!this.isWorking && !this.rights.has(noteId) && !this.followers.has(noteId)) return
+    this.tasks.unshift(async () => {
+      this.rights.delete(noteId)
+      if (this.followers.has(noteId)) await this.recheckNotes([noteId], true)
+    })
+    this.work()
+  }
+
+  private get who(): Identity {
+    return { peerId: this.peerId, userId: this.actor.id, name: this.actor.displayName }
+  }
+
+  /** Stays synchronous for as long as the tasks do, which a stroke for a known note is. */
+  private work(): void {
+    while (!this.isWorking && this.outlet.isOpen && this.tasks.length > 0) {
+      try {
+        const pending = this.tasks.shift()!()
+        if (!pending) continue
+        this.isWorking = true
+        void pending.catch(this.fail).then(() => {
+          this.isWorking = false
+          this.work()
+        })
+      } catch (error) {
+        this.fail(error)
+      }
+    }
+  }
+
+  private readonly fail = (err: unknown): void => {
+    if (this.outlet.isOpen) this.hub.logger.warn({ err }, "A socket was closed to try again")
+    this.close(CloseCode.tryAgain, "try_again")
+  }
+
+  private handle(text: string, release: () => void): Promise<unknown> | void {
+    const frame = parseFrame(text)
+    if (!frame) return this.close(CloseCode.badFrame, "A frame is a JSON object with a type")
+    this.intake.spend(Object.hasOwn(COSTS, frame.type) ? COSTS[frame.type]! : OTHER_COST)
+    if (frame.type === "stroke.append") {
+      const listed = batchListSchema.safeParse(frame.batches)
+      if (!listed.success)
+        return this.close(CloseCode.badFrame, "Too many batches, or one without an id")
+      return this.append(listed.data.map(checkBatch), release)
+    }
+
+    release()
+    const refuse = (error: unknown): void => {
+      const refusal = asRefusal(error)
+      if (!refusal) throw error
+      const noteId = typeof frame.noteId === "string" ? frame.noteId.slice(0, 36) : undefined
+      this.send({ type: "error", code: refusal.code, message: refusal.message, noteId })
+    }
+    try {
+      return this.dispatch(frame)?.catch(refuse)
+    } catch (error) {
+      refuse(error)
+    }
+  }
+
+  private dispatch(frame: RawFrame): Promise<unknown> | undefined {
+    switch (frame.type) {
+      case "ping":
+        return void this.send({ type: "pong" })
+      case "subscribe":
+        return this.subscribe(subscriptionSchema.parse(frame))
+      case "unsubscribe":
+        return void this.unsubscribe(String(frame.noteId))
+      case "presence": {
+        const update = presenceFrameSchema.parse(frame)
+        const follower = this.followers.get(update.noteId)
+        if (!follower) throw invalid("Subscribe to a note before sending presence")
+        return void this.hub.presences.show(follower.room, this.who, update)
+      }
+      default:
+        return this.hub.handleOther(frame, this)
+    }
+  }
+
+  private append(batches: CheckedBatch[], release: () => void): Promise<void> | void {
+    const events = batches.reduce(
+      (sum, batch) => sum + ("events" in batch ? batch.events.length : 1),
+      0
+    )
+    this.intake.spend(Math.max(events, 1))
+    if (batches.length === 0) return release()
+    if (this.rights.size > MAX_REMEMBERED_RIGHTS) this.rights.clear()
+
+    const submit = (denied?: Map<string, GoneCode>): void => {
+      let unanswered = batches.length
+      const sender = {
+        author: this.actor,
+        rightTo: (noteId: string) => denied?.get(noteId) ?? this.rights.get(noteId)!,
+        answer: (verdict: Verdict) => {
+          if (this.verdicts.push(verdict) === 1) queueMicrotask(() => this.flushVerdicts())
+          if (--unanswered === 0) release()
+        },
+        fail: this.fail,
+      }
+      if (this.outlet.isOpen) for (const batch of batches) submitBatch(this.hub.log, sender, batch)
+    }
+
+    const unknown = noteIdsOf(batches).filter(noteId => !this.rights.has(noteId))
+    if (unknown.length === 0) return submit()
+    this.intake.spend(OTHER_COST)
+    return accessToNotes(this.hub.db, this.actor, unknown).then(found => {
+      const denied = new Map<string, GoneCode>()
+      for (const [noteId, access] of found) {
+        if (typeof access === "string") denied.set(noteId, access)
+        else this.rights.set(noteId, access.writer)
+      }
+      submit(denied)
+    })
+  }
+
+  private flushVerdicts(): void {
+    if (this.verdicts.length > 0) this.send({ type: "ack", verdicts: this.verdicts.splice(0) })
+  }
+
+  private async subscribe(wish: Subscription): Promise<void> {
+    const { noteId } = wish
+    if (!this.followers.has(noteId) && this.followers.size >= MAX_SUBSCRIPTIONS) {
+      throw new ApiError(
+        429,
+        "too_many_notes",
+        `A socket follows at most ${MAX_SUBSCRIPTIONS} notes`
+      )
+    }
+    const access = (await accessToNotes(this.hub.db, this.actor, [noteId])).get(noteId)!
+    if (typeof access === "string") return this.dismiss(noteId, access)
+    this.rights.set(noteId, access.writer)
+    const room = this.hub.log.room(noteId)
+    await room.refresh()
+    if (!this.outlet.isOpen) return
+
+    const seqs = room.seqsFor(this.actor.id)
+    const reset = resetFor(wish, room.epoch, seqs)
+    if (reset) {
+      this.unsubscribe(noteId)
+      return this.send(reset)
+    }
+    this.followers.get(noteId)?.end()
+    const follower = new Follower(this.hub, this.outlet, room, this.who)
+    this.followers.set(noteId, follower)
+    // Not awaited: a long way back must not hold up this device's own ink.
+    follower.catchUp(wish, access.note, seqs).catch(this.fail)
+  }
+
+  private unsubscribe(noteId: string): void {
+    this.followers.get(noteId)?.end()
+    if (this.followers.delete(noteId)) this.hub.presences.leave(noteId, this.who)
+  }
+
+  private dismiss(noteId: string, code: GoneCode): void {
+    this.unsubscribe(noteId)
+    this.send({ type: "note.gone", noteId, code })
+  }
+
+  private async recheckNotes(noteIds: string[], announce: boolean): Promise<void> {
+    for (const [noteId, access] of await accessToNotes(this.hub.db, this.actor, noteIds)) {
+      if (typeof access === "string") {
+        this.dismiss(noteId, access)
+        continue
+      }
+      this.rights.set(noteId, access.writer)
+      if (announce) this.send({ type: "note.meta", note: access.note })
+    }
+  }
+}
+
+export type RawFrame = { type: string } & Record<string, unknown>
+
+function parseFrame(text: string): RawFrame | undefined {
+  try {
+    const frame = JSON.parse(text) as Partial<RawFrame> | null
+    return typeof frame?.type === "string" ? (frame as RawFrame) : undefined
+  } catch {
+    return undefined
+  }
+}

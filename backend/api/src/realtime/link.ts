@@ -1,0 +1,10 @@
+/** A device's transport. */
+export interface Link {
+  /** Always a text frame. A buffer holds UTF-8, and is shared between readers. */
+  send(data: string | Buffer): void
+  close(code: number, reason: string): void
+  /** Stops reading from the device, which makes it wait. */
+  pause(): void
+  resume(): void
+  readonly bufferedAmount: number
+}
