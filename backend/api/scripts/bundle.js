@@ -7,8 +7,8 @@ import { build } from "esbuild"
 const root = fileURLToPath(new URL("..", import.meta.url))
 const dist = join(root, "dist")
 const { dependencies } = JSON.parse(readFileSync(join(root, "package.json"), "utf8"))
-const workers = readdirSync(join(root, "src"), { recursive: true }).filter(path =>
-  path.endsWith(".worker.ts")
+const workers = readdirSync(join(root, "src"), { recursive: true }).filter(
+  path => path.endsWith(".worker.ts") && !path.includes("testing/")
 )
 
 const { outputFiles } = await build({
