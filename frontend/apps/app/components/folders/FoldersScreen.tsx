@@ -1,15 +1,20 @@
 import type { Folder } from "@sitenote/notebook/account/folder"
+import { router } from "expo-router"
 import { useState, type ReactElement } from "react"
 
-import { ActionSheet } from "@/components/kit/ActionSheet"
+import { FolderImport } from "@/components/import/FolderImport"
+import { ActionSheet, type SheetAction } from "@/components/kit/ActionSheet"
 import { IconButton } from "@/components/kit/IconButton"
 import { Screen } from "@/components/kit/Screen"
 import { ErrorState, LoadingState } from "@/components/kit/States"
+import { Transfers } from "@/components/media/Transfers"
+import { KeepRow } from "@/components/offline/KeepRow"
 import { KeptWorkBanner } from "@/components/sync/SyncBanners"
 import { SyncIndicator } from "@/components/sync/SyncIndicator"
 import { useCurrentFolder } from "@/lib/folders/current"
 import { useFolderName } from "@/lib/folders/names"
 import { useFolders } from "@/lib/folders/queries"
+import { useT as useImportT } from "@/lib/import/strings"
 import { useIsWide } from "@/lib/ui/layout"
 
 import { FolderChips } from "./FolderChips"
@@ -23,6 +28,13 @@ function FolderView({ folder }: { folder: Folder }): ReactElement {
   const name = useFolderName()(folder)
   const actions = useFolderActions(folder)
   const [menuOpen, setMenuOpen] = useState(false)
+  const [importOpen, setImportOpen] = useState(false)
+  const importT = useImportT()
+  const documents: SheetAction = {
+    label: importT("documents"),
+    icon: "file-document-multiple-outline",
+    onPress: () => router.push(`/documents/${folder.id}`),
+  }
   const audience = folder.teamName ? t("teamFolder", { team: folder.teamName }) : t("onlyYou")
   return (
     <Screen
@@ -33,6 +45,11 @@ function FolderView({ folder }: { folder: Folder }): ReactElement {
         <>
           <SyncIndicator />
           <IconButton
+            icon="file-import-outline"
+            label={importT("import")}
+            onPress={() => setImportOpen(true)}
+          />
+          <IconButton
             icon="dots-vertical"
             label={t("folderMenu")}
             onPress={() => setMenuOpen(true)}
@@ -42,14 +59,18 @@ function FolderView({ folder }: { folder: Folder }): ReactElement {
     >
       <KeptWorkBanner />
       {!wide && <FolderChips current={folder} />}
+      <Transfers />
       <NoteList key={folder.id} folder={folder} />
       <ActionSheet
         open={menuOpen}
         onClose={() => setMenuOpen(false)}
         title={name}
         subtitle={audience}
-        actions={actions}
-      />
+        actions={[documents, ...actions]}
+      >
+        <KeepRow type="folder" id={folder.id} />
+      </ActionSheet>
+      <FolderImport folder={folder} open={importOpen} onClose={() => setImportOpen(false)} />
     </Screen>
   )
 }

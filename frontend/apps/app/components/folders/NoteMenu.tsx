@@ -6,6 +6,7 @@ import { router } from "expo-router"
 import { useState, type ReactElement } from "react"
 
 import { ActionSheet } from "@/components/kit/ActionSheet"
+import { KeepRow } from "@/components/offline/KeepRow"
 import { groupFolders } from "@/lib/folders/groups"
 import { useFolderName } from "@/lib/folders/names"
 import { useFolders } from "@/lib/folders/queries"
@@ -89,7 +90,9 @@ export function NoteMenu({ note, open, onClose }: NoteMenuProps): ReactElement {
             onPress: () => void remove().catch(toast.error),
           },
         ]}
-      />
+      >
+        <KeepRow type="note" id={note.id} />
+      </ActionSheet>
       <ActionSheet
         open={moving}
         onClose={() => setMoving(false)}

@@ -5,6 +5,7 @@ import type { ReactElement } from "react"
 import { Badge } from "@/components/kit/Badge"
 import { IconButton } from "@/components/kit/IconButton"
 import { ListRow } from "@/components/kit/ListRow"
+import { KeptBadge } from "@/components/offline/KeptBadge"
 import { saveLooks } from "@/components/sync/save-looks"
 import { usePeople } from "@/lib/account/people"
 import { useFormats } from "@/lib/i18n/formats"
@@ -36,12 +37,14 @@ export function NoteRow({ note, onMenu }: NoteRowProps): ReactElement {
       subtitle={facts.filter(Boolean).join("  ·  ")}
       leading={<PaperGlyph />}
       detail={
-        unsent && (
+        unsent ? (
           <Badge
             label={t("notSent")}
             icon={saveLooks[unsent].icon}
             tone={unsent === "failed" ? "destructive" : "warning"}
           />
+        ) : (
+          <KeptBadge id={note.id} />
         )
       }
       trailing={

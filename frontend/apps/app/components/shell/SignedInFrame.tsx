@@ -3,11 +3,13 @@ import type { ReactElement, ReactNode } from "react"
 import { ScreenNotices } from "@/components/kit/Screen"
 import { LinkBanner } from "@/components/sync/SyncBanners"
 import { useSyncToasts } from "@/components/sync/useSyncToasts"
+import { useImportedNotes } from "@/lib/import/arrivals"
 
 const notices = <LinkBanner />
 
 /** Around every signed-in screen. Work that runs whichever screen is open is started here. */
 export function SignedInFrame({ children }: { children: ReactNode }): ReactElement {
   useSyncToasts()
+  useImportedNotes()
   return <ScreenNotices value={notices}>{children}</ScreenNotices>
 }

@@ -2,7 +2,7 @@ import type { Vec } from "@sitenote/notebook/geometry/matrix"
 import type { ReactElement } from "react"
 import { useStore } from "zustand"
 
-import { PageCanvas } from "@/components/canvas/PageCanvas"
+import { DrawingCanvas } from "@/components/drawings/DrawingCanvas"
 import { useScene } from "@/lib/canvas/use-scene"
 import type { Viewport } from "@/lib/canvas/viewport"
 import { usePage, usePageContent, usePageLook } from "@/lib/editor/context"
@@ -37,7 +37,7 @@ export function Paper({ viewport, surface, label, testID }: PaperProps): ReactEl
 
   return (
     <>
-      <PageCanvas
+      <DrawingCanvas
         {...{ page, scene, look, viewport, note }}
         preview={stage.preview}
         wetInk={stage.wetInk}

@@ -1,5 +1,6 @@
 import type { ComponentType } from "react"
 
+import { cropAction } from "@/components/drawings/crop-action"
 import type { IconName } from "@/components/kit/Icon"
 import { clipboard, copySelected, cutSelected } from "@/lib/tools/clipboard"
 import type { Selected } from "@/lib/tools/selection"
@@ -45,6 +46,7 @@ const hasColour = (selected: Selected): boolean => recolourable(selected).items.
 // prettier-ignore
 export const SELECTION_ACTIONS: readonly SelectionAction[] = [
   { icon: "pencil-outline", label: () => t("editText"), applies: isOneText, run: editText },
+  cropAction,
   { icon: "palette-outline", label: () => t("color"), applies: hasColour, Panel: RecolourSheet },
   { icon: "content-duplicate", label: () => t("duplicate"), run: duplicateSelected },
   { icon: "content-copy", label: () => t("copy"), blockedBy: copyBlocked, run: copy },

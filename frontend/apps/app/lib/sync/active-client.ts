@@ -6,6 +6,7 @@ import { create } from "zustand"
 import { endSession, useSession } from "@/lib/account/session"
 import { refreshAccount } from "@/lib/account/sign-in"
 import { isAdmitted, type StoredSession } from "@/lib/account/stored-session"
+import { mediaLibraryOf } from "@/lib/media/library"
 import { loadPreferencesOf } from "@/lib/preferences/store"
 import { queryClient } from "@/lib/ui/query-client"
 import { toast } from "@/lib/ui/toast"
@@ -46,6 +47,7 @@ async function open(stored: StoredSession): Promise<void> {
   const refresh = () => void refreshAccount(stored).catch(() => {})
   const subscriptions = [
     followDevice(client),
+    mediaLibraryOf(client).close,
     client.on("listsChanged", () => void queryClient.invalidateQueries({ queryKey: ["lists"] })),
     client.on("connected", () => {
       refresh()

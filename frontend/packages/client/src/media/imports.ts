@@ -20,8 +20,8 @@ export interface ImportJob {
   mediaId: string
   name: string
   target: ImportTarget
-  /** Jobs start in this order. */
-  place: number
+  /** No two are alike, and jobs start in this order. */
+  addedAt: number
   /** `waiting`: for the upload, a signal, or its turn. */
   stage: "waiting" | "reading" | "password" | "failed"
   failure?: Failure
@@ -74,8 +74,8 @@ export class Imports {
   async add(file: DeviceFile, kind: MediaKind, target: ImportTarget): Promise<string> {
     const mediaId = await this.uploads.add(file, kind)
     const id = newId()
-    const place = Math.max(0, ...this.records.all().map(job => job.place)) + 1
-    await this.records.save(id, { id, mediaId, name: file.name, target, place, stage: "waiting" })
+    const addedAt = Math.max(Date.now(), ...this.records.all().map(job => job.addedAt + 1))
+    await this.records.save(id, { id, mediaId, name: file.name, target, addedAt, stage: "waiting" })
     this.advance()
     return id
   }
@@ -127,7 +127,7 @@ export class Imports {
   private advance(): void {
     if (this.stopped) return
     const busyNotes = new Set<string>()
-    for (const job of this.records.all().sort((a, b) => a.place - b.place)) {
+    for (const job of this.records.all().sort((a, b) => a.addedAt - b.addedAt)) {
       if (job.stage === "password" || job.stage === "failed") continue
       if (!busyNotes.has(noteOf(job)) && !this.running.has(job.id)) void this.run(job)
       busyNotes.add(noteOf(job))

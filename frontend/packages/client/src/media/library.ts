@@ -11,11 +11,14 @@ import { Shelf } from "./shelf"
 import { Uploads } from "./uploads"
 import { whenEditsSent } from "./waiting"
 
-export interface MediaLibraryOptions {
-  client: SyncClient
-  /** This person's own, as `files` is. */
+/** One person's own. */
+export interface MediaStores {
   storage: KeyValueStore
   files: FileStore
+}
+
+export interface MediaLibraryOptions extends MediaStores {
+  client: SyncClient
   /** The pixels along the screen's longer side, which decide how finely a kept note is fetched. */
   screenPixels: number
   cacheBudgetBytes?: number
@@ -32,8 +35,6 @@ export interface MediaLibrary {
   /** Resolves once what was left from the last run has been read. */
   readonly ready: Promise<void>
   close(): void
-  /** Closes, and removes all that the server has. Unsent files stay for this person. */
-  signOut(): Promise<void>
 }
 
 export function createMediaLibrary(options: MediaLibraryOptions): MediaLibrary {
@@ -83,19 +84,11 @@ export function createMediaLibrary(options: MediaLibraryOptions): MediaLibrary {
     for (const part of [imports, uploads, keeper]) part.stop()
   }
 
-  return {
-    server,
-    uploads,
-    imports,
-    images,
-    keeper,
-    patience,
-    ready,
-    close,
-    async signOut() {
-      await ready
-      close()
-      await Promise.all([kept.clear(), uploads.forgetSent(), shelf.clear()])
-    },
-  }
+  return { server, uploads, imports, images, keeper, patience, ready, close }
+}
+
+/** At sign-out: removes all that the server has. Unsent files and waiting imports stay. */
+export async function wipeMedia({ storage, files }: MediaStores): Promise<void> {
+  await new Shelf(storage, files, async () => new Set()).clear()
+  for (const name of ["kept", "sent", "resolutions"]) await new Records(storage, name).clear()
 }

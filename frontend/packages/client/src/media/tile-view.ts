@@ -73,7 +73,9 @@ export class TileView {
 
   constructor(
     private readonly media: Pick<MediaLibrary, "images" | "uploads" | "patience" | "ready">,
-    private readonly page: TiledPage
+    private readonly page: TiledPage,
+    /** False for a thumbnail, which needs only the base. */
+    private readonly zoomable = true
   ) {
     this.nativePixels = page.isPicture ? null : Infinity
   }
@@ -90,6 +92,9 @@ export class TileView {
 
   /** `view` is in the page's unit, of which each takes `pixelsPerUnit` of the screen's pixels. */
   look(view: SourceRect, pixelsPerUnit: number): void {
+    if (!this.view && !this.media.uploads.isUnsent(this.page.source.mediaId)) {
+      void this.media.images.warm(this.page.source)
+    }
     this.view = view
     this.pixelsPerUnit = pixelsPerUnit
     this.wanted = new Map(this.tilesFor(view, pixelsPerUnit).map(tile => [tileKey(tile), tile]))
@@ -127,12 +132,11 @@ export class TileView {
     const { images, patience, uploads } = this.media
     const { source, isPicture } = this.page
     await this.media.ready
-    if (!isPicture && !source.earlier) void images.warm(source)
     for (let attempt = 0; !signal.aborted; attempt++) {
       try {
         const unsent = uploads.isUnsent(source.mediaId)
         this.state.setState({ base: await images.coarse(source, isPicture, signal), failure: null })
-        if (!unsent) return await this.loadResolution(signal)
+        if (!unsent) return this.zoomable ? await this.loadResolution(signal) : undefined
         // The preview takes the original's place, at a fraction of its memory.
         await uploads.whenSent([source.mediaId], signal)
       } catch (error) {

@@ -115,10 +115,6 @@ export class Uploads {
     }
   }
 
-  forgetSent(): Promise<void> {
-    return this.sent.clear()
-  }
-
   stop(): void {
     for (const abort of this.running.values()) abort.abort()
   }

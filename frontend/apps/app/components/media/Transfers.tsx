@@ -1,0 +1,38 @@
+import type { ReactElement } from "react"
+import { ScrollView } from "react-native"
+import { useStore } from "zustand"
+import { useShallow } from "zustand/react/shallow"
+
+import { ImportRow } from "@/components/import/ImportRow"
+import { Text } from "@/components/kit/Text"
+import { useMediaLibrary } from "@/lib/media/library"
+import { useT } from "@/lib/media/strings"
+
+import { UploadRow } from "./UploadRow"
+
+const MOST_UPLOAD_ROWS = 2
+
+/** The imports and uploads that are not done yet, each with its state. Empty when there are none. */
+export function Transfers(): ReactElement | null {
+  const t = useT()
+  const { imports, uploads } = useMediaLibrary()
+  const jobs = Object.values(useStore(imports.state)).sort((a, b) => a.addedAt - b.addedAt)
+  const uploadIds = useStore(uploads.state, useShallow(Object.keys))
+  const others = uploadIds.filter(id => !jobs.some(job => job.mediaId === id))
+  if (jobs.length + others.length === 0) return null
+  return (
+    <ScrollView className="max-h-44 grow-0" testID="transfers">
+      {jobs.map(job => (
+        <ImportRow key={job.id} job={job} />
+      ))}
+      {others.slice(0, MOST_UPLOAD_ROWS).map(id => (
+        <UploadRow key={id} mediaId={id} />
+      ))}
+      {others.length > MOST_UPLOAD_ROWS && (
+        <Text variant="caption" className="border-b border-border bg-background px-4 py-1">
+          {t("more", { count: others.length - MOST_UPLOAD_ROWS })}
+        </Text>
+      )}
+    </ScrollView>
+  )
+}

@@ -1,0 +1,65 @@
+import type { MediaServer } from "@sitenote/client/media/media-server"
+import type { Layer } from "@sitenote/notebook/model/layer"
+import type { Page } from "@sitenote/notebook/model/page"
+import { zipSync } from "fflate"
+
+import type { OutgoingFile } from "./outgoing-file"
+
+export interface ExportChoice {
+  noteId: string
+  /** The file's name, less its extension. */
+  name: string
+  pages: readonly Page[]
+  layers: readonly Layer[]
+}
+
+type Bytes = Uint8Array<ArrayBuffer>
+
+export interface ExportFormat {
+  name: "pdf" | "jpeg"
+  /** Asks the server, which by now has every edit. */
+  fetch(server: MediaServer, choice: ExportChoice, signal: AbortSignal): Promise<OutgoingFile>
+}
+
+export async function fetchPdf(
+  server: MediaServer,
+  { pages, layers }: ExportChoice,
+  signal: AbortSignal
+): Promise<Bytes> {
+  const data = { pageIds: pages.map(page => page.id), layerIds: layers.map(layer => layer.id) }
+  const reply = await server.bytes({ method: "post", url: "/export/pdf", data, signal })
+  return new Uint8Array(reply.data)
+}
+
+async function fetchJpegs(
+  server: MediaServer,
+  { name, pages, layers }: ExportChoice,
+  signal: AbortSignal
+): Promise<OutgoingFile> {
+  const pictures: Bytes[] = []
+  for (const { id: pageId } of pages) {
+    const layerIds = layers.flatMap(layer => (layer.pageId === pageId ? layer.id : [])).join()
+    const reply = await server.bytes({ url: "/export/jpeg", params: { pageId, layerIds }, signal })
+    pictures.push(new Uint8Array(reply.data))
+  }
+  if (pictures.length === 1) {
+    return { name: `${name}.jpg`, mimeType: "image/jpeg", bytes: pictures[0]! }
+  }
+  const digits = String(pictures.length).length
+  const entries = pictures.map((bytes, i) => [`${String(i + 1).padStart(digits, "0")}.jpg`, bytes])
+  const bytes = zipSync(Object.fromEntries(entries), { level: 0 }) as Bytes
+  return { name: `${name}.zip`, mimeType: "application/zip", bytes }
+}
+
+/** Everything that the export sheet offers. */
+export const EXPORT_FORMATS: readonly ExportFormat[] = [
+  {
+    name: "pdf",
+    fetch: async (server, choice, signal) => ({
+      name: `${choice.name}.pdf`,
+      mimeType: "application/pdf",
+      bytes: await fetchPdf(server, choice, signal),
+    }),
+  },
+  { name: "jpeg", fetch: fetchJpegs },
+]
