@@ -10,6 +10,8 @@ import { addLayerLike } from "./layers"
 
 export type NewPage = Size & Partial<Omit<PageSettings, "order">>
 
+type PageEvent = EventOf<"page.add" | "layer.add">
+
 function addSheet({ widthPt, heightPt, ...set }: NewPage, order: string): EventOf<"page.add"> {
   return {
     type: "page.add",
@@ -30,13 +32,13 @@ export function addPages(
   outline: Outline | null,
   sheets: readonly NewPage[],
   afterPageId?: string
-): NoteEvent[] {
+): PageEvent[] {
   const pages = outline ? livePages(outline) : []
   const orders = ordersAfter(pages, afterPageId, sheets.length)
   const base = outline && pages[0] && liveLayers(outline, pages[0].id, null)[0]
   // The unnamed base layers of a note are one set, so a saved view treats them alike.
   const set = { order: orderAt([], 0), setId: base && !base.name ? base.setId : newId() }
-  return sheets.flatMap((sheet, i): NoteEvent[] => {
+  return sheets.flatMap((sheet, i): PageEvent[] => {
     const page = addSheet(sheet, orders[i]!)
     return [page, { type: "layer.add", id: newId(), pageId: page.pageId, layerId: newId(), set }]
   })

@@ -132,6 +132,9 @@ test("@layers concurrent reorder, merge, delete, lock and write converge and los
   const run = steps => {
     const site = new Site()
     const devices = [site.device(), site.device(), site.device(true)]
+    const [first] = devices
+    for (let i = 0; i < 3; i++) first.commit(layers.addLayer(first.replica, first.pages[0].id, {}))
+    syncAll(...devices)
     const written = new Map()
     // Strokes that someone had in view when they deleted their layer or page.
     const doomed = new Set()

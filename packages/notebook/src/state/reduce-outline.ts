@@ -48,10 +48,11 @@ export function applyToOutline(outline: Outline, event: LoggedEvent, journal?: J
         withLayerSettings(layers.get(event.layerId)!, event.set, event)
       )
     case "layer.merge":
-      // The target now holds the source's writers' work, which its maker's undo must not take away.
+      // A merge writes on the target, so that nobody deletes the merged ink without having seen it.
       for (const write of [...(outline.writes.get(event.layerId) ?? [])].reverse()) {
         noteWrite(outline, event.toLayerId, { authorId: write.authorId, seq: event.seq }, journal)
       }
+      noteWrite(outline, event.toLayerId, event, journal)
       return changeLayer(event.layerId, {
         removal: { seq: event.seq, byUndo: false },
         mergedInto: event.toLayerId,

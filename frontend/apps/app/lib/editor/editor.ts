@@ -1,5 +1,6 @@
 import type { OpenNote } from "@sitenote/client/notes/open-note"
 import type { Target } from "@sitenote/notebook/edit/items"
+import type { Box } from "@sitenote/notebook/geometry/box"
 import type { NoteEvent } from "@sitenote/notebook/model/events"
 import type { Layer } from "@sitenote/notebook/model/layer"
 import { liveLayers } from "@sitenote/notebook/state/outline"
@@ -30,7 +31,8 @@ export interface Editor {
   readonly myView: StoreApi<MyView>
   /** The current page's layers, bottom first. */
   layers(): Layer[]
-  goToPage(pageId: string): void
+  /** With a box, in sheet points, zooms to that part. */
+  goToPage(pageId: string, box?: Box): void
   activate(layerId: string): void
   /** Writes one gesture. If it is refused, tells the user why and gives false. */
   commit(events: NoteEvent[]): boolean
@@ -92,7 +94,11 @@ export function createEditor(
     store,
     myView,
     layers,
-    goToPage: pageId => moveTo({ pageId }),
+    goToPage(pageId, box) {
+      moveTo({ pageId })
+      editor.viewport.setPage(replica.outline.pages.get(store.getState().pageId)!)
+      if (box) editor.viewport.show(box)
+    },
     activate: activeLayerId => moveTo({ activeLayerId }),
     commit: events => attempt(() => note.commit(events)),
     undo: () => attempt(() => reveal(note.undo())),

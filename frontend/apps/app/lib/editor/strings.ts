@@ -15,6 +15,7 @@ export const { t, useT } = defineStrings("editor", {
     unavailable: "This note is not on this device",
     unavailableHint: "It will open as soon as you have a signal.",
     toFolders: "Back to Folders",
+    notOnDevice: "This page is not on this device. Try again when you have a signal.",
     readOnly:
       "This device has been offline for longer than your organization allows. Reconnect to write again.",
     partial:
@@ -31,6 +32,7 @@ export const { t, useT } = defineStrings("editor", {
     unavailable: "このノートは端末に保存されていません",
     unavailableHint: "通信が戻ると自動で開きます。",
     toFolders: "フォルダに戻る",
+    notOnDevice: "このページは端末に保存されていません。通信が戻ってからお試しください。",
     readOnly: "オフラインの期間が組織の上限を超えました。接続すると再び書き込めます。",
     partial:
       "このページは端末に保存されていません。書き込みはでき、残りは通信が戻ると表示されます。",

@@ -1,7 +1,8 @@
-import type { Target } from "@sitenote/notebook/edit/items"
 import { addLayer, updateLayer } from "@sitenote/notebook/edit/layers"
 import type { Layer } from "@sitenote/notebook/model/layer"
+import { newId } from "@sitenote/notebook/model/values"
 import { canUnlock } from "@sitenote/notebook/state/admit"
+import { livePages } from "@sitenote/notebook/state/outline"
 
 import type { Editor } from "@/lib/editor/editor"
 import type { ToastAction } from "@/lib/ui/toast"
@@ -55,18 +56,22 @@ export function obstacleTo(editor: Editor, layer: Layer): Obstacle | null {
   return null
 }
 
-export function nextLayerName(layers: readonly Layer[]): string {
+function nextLayerName(layers: readonly Layer[]): string {
   const taken = new Set(layers.map(layer => layer.name))
   let number = layers.length + 1
   while (taken.has(t("newLayerName", { number }))) number++
   return t("newLayerName", { number })
 }
 
-export function addAndActivate(editor: Editor, isPrivate: boolean = false): Target | null {
+export function addAndActivate(editor: Editor, kind?: "private" | "everywhere"): void {
+  const { replica } = editor
+  const isPrivate = kind === "private"
+  const { pageId } = editor.store.getState()
   const name = isPrivate ? t("privateLayerName") : nextLayerName(editor.layers())
-  const added = addLayer(editor.replica, editor.store.getState().pageId, { name }, isPrivate)
-  if (!editor.commit([added])) return null
+  const pageIds = kind === "everywhere" ? livePages(replica.outline).map(({ id }) => id) : [pageId]
+  const setId = newId()
+  const events = pageIds.map(id => addLayer(replica, id, { name, setId }, isPrivate))
+  if (!editor.commit(events)) return
   editor.myView.setState({ soloSetId: null })
-  editor.activate(added.layerId)
-  return added
+  editor.activate(events[pageIds.indexOf(pageId)]!.layerId)
 }

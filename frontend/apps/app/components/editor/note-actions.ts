@@ -1,0 +1,25 @@
+import type { Action } from "@sitenote/notebook/account/rules"
+import type { ComponentType } from "react"
+
+import { HistoryView } from "@/components/history/HistoryView"
+import type { IconName } from "@/components/kit/Icon"
+import type { useT } from "@/lib/editor/strings"
+
+export interface PanelProps {
+  open: boolean
+  onClose: () => void
+}
+
+export interface NoteAction {
+  label: Parameters<ReturnType<typeof useT>>[0]
+  icon: IconName
+  /** Without this right the action is greyed out, with a note that says what is needed. */
+  needs?: Action
+  /** Mounted while the action is open. */
+  Panel: ComponentType<PanelProps>
+}
+
+/** The header's actions: buttons on a wide screen, one menu on a phone. */
+export const NOTE_ACTIONS: readonly NoteAction[] = [
+  { label: "history", icon: "history", Panel: HistoryView },
+]

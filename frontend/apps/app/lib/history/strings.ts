@@ -1,0 +1,36 @@
+import { defineStrings } from "@/lib/i18n/strings"
+
+export const { t, useT } = defineStrings("history", {
+  en: {
+    title: "History",
+    subtitle: "Page {{number}}",
+    time: "Point in time",
+    wrote: "{{name}} wrote",
+    erased: "{{name}} erased",
+    edited: "{{name}} moved or changed items",
+    removedLayer: "{{name}} deleted a layer",
+    arranged: "{{name}} changed the page or its layers",
+    restore: "Restore",
+    restoreSince: "Restore what was removed since",
+    restored: "Restored",
+    nothingMissing: "All of that is on the page already.",
+    deletedPage: "Deleted page",
+    notSynced: "This page has a history once it has synced",
+  },
+  ja: {
+    title: "履歴",
+    subtitle: "{{number}}ページ",
+    time: "表示する時点",
+    wrote: "{{name}}が書き込み",
+    erased: "{{name}}が消去",
+    edited: "{{name}}が移動・変更",
+    removedLayer: "{{name}}がレイヤーを削除",
+    arranged: "{{name}}がページ・レイヤーを変更",
+    restore: "復元",
+    restoreSince: "この後に消されたものを復元",
+    restored: "復元しました",
+    nothingMissing: "すべてページに残っています。",
+    deletedPage: "削除されたページ",
+    notSynced: "同期が終わると、このページの履歴が表示されます",
+  },
+})
