@@ -1,19 +1,28 @@
 import "react-native-get-random-values"
 import "@/global.css"
 
+import { DarkTheme, DefaultTheme, ThemeProvider } from "@react-navigation/native"
 import { Stack } from "expo-router"
 import type { ReactElement } from "react"
+import { useUniwind } from "uniwind"
 
 import { AppProviders } from "@/components/shell/AppProviders"
-import { followAppearance } from "@/lib/preferences/appearance"
-import { loadFonts } from "@/lib/theme/fonts"
+import { useThemeColors } from "@/lib/theme/colors"
+import { startUp } from "@/lib/ui/startup"
 
-void followAppearance().then(loadFonts)
+export { CrashScreen as ErrorBoundary } from "@/components/shell/CrashScreen"
+
+void startUp()
 
 export default function RootLayout(): ReactElement {
+  const base = useUniwind().theme === "dark" ? DarkTheme : DefaultTheme
+  const { background, border, primary, foreground } = useThemeColors()
+  const colors = { ...base.colors, background, card: background, border, primary, text: foreground }
   return (
-    <AppProviders>
-      <Stack screenOptions={{ headerShown: false }} />
-    </AppProviders>
+    <ThemeProvider value={{ ...base, colors }}>
+      <AppProviders>
+        <Stack screenOptions={{ headerShown: false }} />
+      </AppProviders>
+    </ThemeProvider>
   )
 }

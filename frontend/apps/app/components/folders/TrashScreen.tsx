@@ -1,4 +1,5 @@
 import { FlashList } from "@shopify/flash-list"
+import { canDeleteNote } from "@sitenote/notebook/account/rules"
 import { TRASH_DAYS, type NoteSummary } from "@sitenote/notebook/protocol/note"
 import { useMutation } from "@tanstack/react-query"
 import type { ReactElement } from "react"
@@ -11,6 +12,7 @@ import { Text } from "@/components/kit/Text"
 import { useFolderName } from "@/lib/folders/names"
 import { useFolders } from "@/lib/folders/queries"
 import { daysLeftInTrash, useRestoreNote, useTrash } from "@/lib/notes/trash"
+import { useUser } from "@/lib/sync/hooks"
 import { toast } from "@/lib/ui/toast"
 
 import { PaperGlyph } from "./PaperGlyph"
@@ -25,7 +27,12 @@ function TrashRow({ note }: { note: NoteSummary }): ReactElement {
     onSuccess: () => toast.success(t("restored", { name: note.title })),
     onError: error => toast.error(error),
   })
-  const facts = [folder && nameOf(folder), t("daysLeft", { count: daysLeftInTrash(note) })]
+  const mayRestore = canDeleteNote(useUser(), note)
+  const facts = [
+    folder && nameOf(folder),
+    t("daysLeft", { count: daysLeftInTrash(note) }),
+    !mayRestore && t("restoreRefused"),
+  ]
   return (
     <ListRow
       title={note.title}
@@ -36,6 +43,7 @@ function TrashRow({ note }: { note: NoteSummary }): ReactElement {
           variant="outline"
           label={t("restore")}
           aria-label={t("restoreNote", { name: note.title })}
+          disabled={!mayRestore}
           busy={restore.isPending}
           onPress={() => restore.mutate(note.id)}
         />

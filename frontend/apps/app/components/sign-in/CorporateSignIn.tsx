@@ -47,11 +47,10 @@ export function CorporateSignIn({ serverUrl }: { serverUrl: string }): ReactElem
         expired && <Banner tone="warning" message={t("expired")} className="rounded-lg" />
       )}
       <Button
-        icon="office-building-outline"
         label={t("signIn")}
         busy={attempt.isPending}
         onPress={() => void start()}
-        className="min-h-14"
+        className="min-h-14 px-2"
       />
       <ActionSheet
         open={choosing}

@@ -43,7 +43,7 @@ export function SignInScreen(): ReactElement {
               <Text role="heading" variant="display" className="mt-1">
                 {common("appName")}
               </Text>
-              <Text tone="muted" className="leading-[26px]">
+              <Text tone="muted" className="text-[15px]">
                 {t("tagline")}
               </Text>
             </View>

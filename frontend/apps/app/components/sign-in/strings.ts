@@ -18,7 +18,7 @@ export const { t, useT } = defineStrings("sign-in", {
     connect: "Continue",
     changeServer: "Change server",
     unlicensed: NO_LICENCE_MESSAGE,
-    unlicensedHelp: "{{organization}} has not given {{email}} a licence yet.",
+    unlicensedHelp: "Signed in to {{organization}} as {{email}}.",
     noncompliant: "This device is not compliant",
     reported:
       "Device management reports that this device does not meet the security policy of {{organization}}. Fix what your management app lists, or contact your administrator, then sign in again.",
@@ -43,7 +43,7 @@ export const { t, useT } = defineStrings("sign-in", {
     connect: "次へ",
     changeServer: "サーバーを変更",
     unlicensed: "ライセンスが割り当てられていません。管理者にお問い合わせください",
-    unlicensedHelp: "{{email}} には、{{organization}} のライセンスがまだありません。",
+    unlicensedHelp: "{{organization}} に {{email}} でサインインしています。",
     noncompliant: "この端末は利用条件を満たしていません",
     reported:
       "この端末は {{organization}} のセキュリティポリシーに準拠していません。端末管理アプリの指摘事項を解消するか管理者に問い合わせてから、もう一度サインインしてください。",

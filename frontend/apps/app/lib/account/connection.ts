@@ -1,3 +1,4 @@
+import { router } from "expo-router"
 import { Platform } from "react-native"
 
 import { createDevicePreferences } from "@/lib/preferences/store"
@@ -27,10 +28,8 @@ export function useServerUrl(): string | null {
 export async function loadConnection(): Promise<void> {
   await useConnection.persist.rehydrate()
   if (Platform.OS !== "web") return
-  const url = new URL(location.href)
-  const demoKey = url.searchParams.get("key")
+  const demoKey = new URLSearchParams(location.search).get("key")
   if (!demoKey) return
   useConnection.setState({ demoKey })
-  url.searchParams.delete("key")
-  history.replaceState(history.state, "", url)
+  router.replace("/")
 }

@@ -12,7 +12,7 @@ export function useTrash(): UseInfiniteQueryResult<NoteSummary[]> {
   const { api } = useClient()
   return useInfiniteQuery({
     queryKey: ["lists", "trash"],
-    queryFn: ({ pageParam }) => api.get("/trash", { query: { cursor: pageParam } }),
+    queryFn: ({ pageParam }) => api.get("/notes", { query: { trash: "true", cursor: pageParam } }),
     initialPageParam: undefined as string | undefined,
     getNextPageParam: page => page.next,
     select: ({ pages }) => pages.flatMap(page => page.notes),
