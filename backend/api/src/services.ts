@@ -5,6 +5,7 @@ import type { Sql } from "postgres"
 import { Bus } from "./bus"
 import { connect, type Database, queryBuilder } from "./db/database"
 import { DrawingLibrary } from "./drawings/library"
+import { Exporter } from "./export/exporter"
 import { Jobs } from "./jobs"
 import { Lifecycle } from "./lifecycle"
 import { NoteLog } from "./log/note-log"
@@ -26,6 +27,7 @@ export interface Services {
   jobs: Jobs
   blobs: BlobStore
   drawings: DrawingLibrary
+  exporter: Exporter
   log: NoteLog
   hub: Hub
   metrics: Registry
@@ -51,7 +53,8 @@ export function createServices(settings: Settings, databaseUrl: string): Service
 
   const blobs = openBlobStore(settings)
   const drawings = new DrawingLibrary({ settings, db, blobs, logger })
-  lifecycle.onShutdown(() => drawings.close())
+  const exporter = new Exporter(drawings)
+  lifecycle.onShutdown(() => Promise.all([drawings.close(), exporter.close()]))
 
   const jobs = new Jobs(databaseUrl, db, logger)
   lifecycle.onStart(() => jobs.start())
@@ -72,6 +75,7 @@ export function createServices(settings: Settings, databaseUrl: string): Service
     jobs,
     blobs,
     drawings,
+    exporter,
     log,
     hub,
     metrics,

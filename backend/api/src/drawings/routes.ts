@@ -17,6 +17,7 @@ import { invalid } from "../http/errors"
 import { type Reader, requireUploaded } from "../media/access"
 import { bytesReply } from "../media/download"
 import type { Services } from "../services"
+import { commaList, splitList } from "./comma-list"
 import type { Source } from "./renderer"
 
 const count = z.coerce.number().int().nonnegative()
@@ -90,7 +91,7 @@ export function drawingRoutes(services: Services): AnyElysia {
       "/media/:id/pages/:index/compare/:level/:column/:row",
       async ({ actor, params, query, request: { signal } }) => {
         const earlier = {
-          matrix: query.matrix ? parseAlignment(query.matrix) : IDENTITY,
+          matrix: query.matrix ? parseAlignment(splitList(query.matrix)) : IDENTITY,
           source: await open(actor, { id: query.earlierMediaId, index: query.earlierPage ?? 0 }),
         }
         const source = await open(actor, params)
@@ -101,15 +102,15 @@ export function drawingRoutes(services: Services): AnyElysia {
         query: z.object({
           earlierMediaId: idSchema,
           earlierPage: count.optional(),
-          matrix: z.string().optional(),
+          matrix: commaList.optional(),
         }),
         detail: { summary: "Draw a tile with what was removed in red and what was added in blue" },
       }
     )
 }
 
-function parseAlignment(text: string): Matrix {
-  const matrix = matrixSchema.parse(text.split(",").map(Number))
+function parseAlignment(values: string[]): Matrix {
+  const matrix = matrixSchema.parse(values.map(Number))
   const [a, b, c, d] = matrix
   if (Math.abs(a * d - b * c) < 1e-4 || Math.hypot(a, b, c, d) > 32) {
     throw invalid("Invalid matrix: the two sheets differ too much in size to be compared")

@@ -4,7 +4,9 @@ import { type AnyElysia, Elysia } from "elysia"
 import { z } from "zod"
 import { accountRoutes } from "../accounts/routes"
 import { authRoutes } from "../auth/routes"
+import { importRoutes } from "../drawings/import-routes"
 import { drawingRoutes } from "../drawings/routes"
+import { exportRoutes } from "../export/routes"
 import { folderRoutes } from "../folders/routes"
 import { logRoutes } from "../log/routes"
 import { mediaRoutes } from "../media/routes"
@@ -26,6 +28,8 @@ const features: ((services: Services) => AnyElysia)[] = [
   realtimeRoutes,
   mediaRoutes,
   drawingRoutes,
+  importRoutes,
+  exportRoutes,
 ]
 
 const apiDocument = () =>

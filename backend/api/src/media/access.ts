@@ -1,7 +1,11 @@
 import type { User } from "@sitenote/notebook/account/user"
-import { and, eq, inArray, or, type SQL } from "drizzle-orm"
+import { and, eq, inArray, or, type SQL, sql } from "drizzle-orm"
 import type { Database } from "../db/database"
 import { ApiError, notFound } from "../http/errors"
+import { referenceIsOpenTo } from "../log/references"
+import { mediaReferences } from "../log/tables"
+import { noteIsOpenTo } from "../notes/access"
+import { notes } from "../notes/tables"
 import { media, mediaOwners, type MediaRow } from "./tables"
 
 export type Reader = Pick<User, "id" | "orgId">
@@ -10,7 +14,14 @@ export type Reader = Pick<User, "id" | "orgId">
  * The ways to come by a file, each a condition on `mediaOwners.id`. A feature that refers to media
  * adds one here, and stores a reference only to ids that `claimMedia` returned.
  */
-const waysToRead: ((user: Reader) => SQL)[] = [user => eq(mediaOwners.userId, user.id)]
+const waysToRead: ((user: Reader) => SQL)[] = [
+  user => eq(mediaOwners.userId, user.id),
+  user => sql`exists (
+    select from ${mediaReferences} join ${notes} on ${notes.id} = ${mediaReferences.noteId}
+    where ${mediaReferences.mediaId} = ${mediaOwners.id}
+      and ${referenceIsOpenTo(user)} and ${noteIsOpenTo(user)}
+  )`,
+]
 
 function readableBy(user: Reader): SQL | undefined {
   return or(...waysToRead.map(way => way(user)))

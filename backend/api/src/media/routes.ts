@@ -6,14 +6,18 @@ import { authenticated } from "../auth/authenticated"
 import type { Services } from "../services"
 import { requireMedia, requireOwnMedia, requireUploaded } from "./access"
 import { sendMedia } from "./download"
-import { grantMedia, redeemGrant } from "./grants"
+import { deleteExpiredGrants, grantMedia, redeemGrant } from "./grants"
 import { announceMedia, describeMedia } from "./records"
-import { receiveBytes } from "./upload"
+import { discardAbandonedUploads, receiveBytes } from "./upload"
 
 const params = z.object({ id: idSchema })
 
 export function mediaRoutes(services: Services): AnyElysia {
-  const { db, blobs } = services
+  const { db, blobs, jobs } = services
+  jobs.every("media-upkeep", "40 * * * *", async () => {
+    await deleteExpiredGrants(db)
+    await discardAbandonedUploads(services)
+  })
   return new Elysia({ tags: ["Media"] })
     .get(
       "/media/:id/stream",

@@ -1,6 +1,7 @@
 import { z } from "zod"
 
 import { idSchema } from "../model/values"
+import { titleSchema } from "../protocol/note"
 import { MOST_TILES_IN_BUNDLE } from "./tile-bundle"
 import { DEEPEST_LEVEL } from "./tiles"
 
@@ -79,7 +80,7 @@ export const importRequestSchema = z.object({
   folderId: idSchema.optional(),
   /** The new note's id, so that a repeated request makes no second note. */
   noteId: idSchema.optional(),
-  title: z.string().min(1).max(100).optional(),
+  title: titleSchema.optional(),
   /** Adds the pages to this note instead: after `afterPageId`, or at its end. */
   intoNoteId: idSchema.optional(),
   afterPageId: idSchema.optional(),
