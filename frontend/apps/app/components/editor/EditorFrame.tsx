@@ -1,9 +1,11 @@
 import { useState, type ReactElement } from "react"
 import { View } from "react-native"
 
+import { DrawingTasks } from "@/components/drawings/DrawingTasks"
 import { Screen } from "@/components/kit/Screen"
 import { ActiveLayerButton } from "@/components/layers/ActiveLayerButton"
 import { LayerDock, LayerSheet } from "@/components/layers/LayerPanel"
+import { Transfers } from "@/components/media/Transfers"
 import { PageButton } from "@/components/pages/PageButton"
 import { PageStrip } from "@/components/pages/PageStrip"
 import { ShareBar } from "@/components/presence/ShareBar"
@@ -51,10 +53,12 @@ export function EditorFrame(): ReactElement {
               <PageButton open={pagesOpen} onPress={togglePages} />
               <ActiveLayerButton open={layersOpen} onPress={toggleLayers} />
             </View>
+            <Transfers className="absolute right-2 top-14 w-80 max-w-[90%] rounded-lg border-x border-t border-border" />
           </View>
           {layersOpen && (wide ? <LayerDock /> : <LayerSheet onClose={toggleLayers} />)}
         </View>
       </Screen>
+      <DrawingTasks />
       {action && <action.Panel open onClose={() => setAction(null)} />}
     </View>
   )

@@ -1,7 +1,9 @@
 import type { Action } from "@sitenote/notebook/account/rules"
 import type { ComponentType } from "react"
 
+import { ExportSheet } from "@/components/export/ExportSheet"
 import { HistoryView } from "@/components/history/HistoryView"
+import { InsertSheet } from "@/components/import/InsertSheet"
 import type { IconName } from "@/components/kit/Icon"
 import type { useT } from "@/lib/editor/strings"
 
@@ -21,5 +23,7 @@ export interface NoteAction {
 
 /** The header's actions: buttons on a wide screen, one menu on a phone. */
 export const NOTE_ACTIONS: readonly NoteAction[] = [
+  { label: "insert", icon: "image-plus-outline", Panel: InsertSheet },
   { label: "history", icon: "history", Panel: HistoryView },
+  { label: "export", icon: "tray-arrow-up", Panel: ExportSheet },
 ]

@@ -10,6 +10,7 @@ import { Segmented } from "@/components/kit/Segmented"
 import { Sheet, type SheetProps } from "@/components/kit/Sheet"
 import { SwitchRow } from "@/components/kit/SwitchRow"
 import { useClient } from "@/lib/sync/hooks"
+import { usePeople } from "@/lib/account/people"
 import { useEditor, usePage, usePages } from "@/lib/editor/context"
 import { useOutline } from "@/lib/editor/outline"
 import { EXPORT_FORMATS, type ExportFormat } from "@/lib/export/formats"
@@ -31,6 +32,10 @@ function ExportForm({ onDone }: { onDone: () => void }): ReactElement {
   const page = usePage()
   const [scope, setScope] = useState<"page" | "note">("note")
   const [format, setFormat] = useState(EXPORT_FORMATS[0]!)
+  const view = useStore(myView)
+  const author = usePeople().get(view.authorId ?? "")
+  const [background, setBackground] = useState(!view.backgroundHidden)
+  const [byAuthor, setByAuthor] = useState(true)
   const [switched, setSwitched] = useState<Record<string, boolean>>({})
 
   const pages = scope === "page" ? [page] : allPages
@@ -38,7 +43,7 @@ function ExportForm({ onDone }: { onDone: () => void }): ReactElement {
     [...outline.pages.keys()].flatMap(id => liveLayers(outline, id, replica.writer.id))
   )
   const layersByPage = pages.map(({ id }) => noteLayers.filter(layer => layer.pageId === id))
-  const choices = layerChoices(layersByPage, useStore(myView), switched)
+  const choices = layerChoices(layersByPage, view, switched)
   const unlocks = useHasLockedOriginal(pages)
   const isPdf = format.name === "pdf"
   const stuck = block !== null || exporter.stage !== null
@@ -48,7 +53,9 @@ function ExportForm({ onDone }: { onDone: () => void }): ReactElement {
     const number = allPages.findIndex(({ id }) => id === page.id) + 1
     const name = pages.length < allPages.length ? `${title} (${number})` : title
     const layers = choices.flatMap(choice => choice.included)
-    if (await exporter.run(output, { noteId: note.id, name, pages, layers })) onDone()
+    const authorId = byAuthor ? author?.id : undefined
+    const choice = { noteId: note.id, name, pages, layers, background, authorId }
+    if (await exporter.run(output, choice)) onDone()
   }
 
   return (
@@ -82,9 +89,17 @@ function ExportForm({ onDone }: { onDone: () => void }): ReactElement {
               onChange={on => setSwitched({ ...switched, [key]: on })}
             />
           ))}
+          <SwitchRow label={t("background")} value={background} onChange={setBackground} />
+          {author && (
+            <SwitchRow
+              label={t("onlyBy", { name: author.displayName })}
+              value={byAuthor}
+              onChange={setByAuthor}
+            />
+          )}
         </View>
       </Field>
-      {unlocks && isPdf && (
+      {unlocks && isPdf && background && (
         <Banner
           tone="warning"
           icon="lock-open-variant-outline"

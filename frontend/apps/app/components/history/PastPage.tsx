@@ -3,7 +3,7 @@ import { PageScene } from "@sitenote/notebook/scene/page-scene"
 import { liveLayers } from "@sitenote/notebook/state/outline"
 import { useMemo, useState, type ReactElement } from "react"
 
-import { PageCanvas } from "@/components/canvas/PageCanvas"
+import { DrawingCanvas } from "@/components/drawings/DrawingCanvas"
 import { createViewport } from "@/lib/canvas/viewport"
 import { useEditor } from "@/lib/editor/context"
 import { DEFAULT_VIEW, lookOf } from "@/lib/layers/my-view"
@@ -24,5 +24,5 @@ export function PastPage({ pageId, moments, count }: PastPageProps): ReactElemen
     const look = lookOf(DEFAULT_VIEW, liveLayers(outline, pageId, readerId))
     return { page, look, scene: new PageScene(page, content) }
   }, [pageId, readerId, moments, count])
-  return <PageCanvas {...past} viewport={viewport} />
+  return <DrawingCanvas {...past} viewport={viewport} />
 }

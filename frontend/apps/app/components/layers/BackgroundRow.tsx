@@ -6,6 +6,7 @@ import { IconButton } from "@/components/kit/IconButton"
 import { Text } from "@/components/kit/Text"
 import { PageMenu } from "@/components/pages/PageMenu"
 import { PagePreview } from "@/components/pages/PagePreview"
+import { setBackgroundSheetOpen } from "@/lib/drawings/background-sheet"
 import { useEditor, usePage } from "@/lib/editor/context"
 import { useT } from "@/lib/layers/strings"
 
@@ -35,7 +36,7 @@ export function BackgroundRow(): ReactElement {
       <IconButton
         icon="dots-vertical"
         label={t("options", { name })}
-        onPress={() => setOpen(true)}
+        onPress={() => (isPaper ? setOpen : setBackgroundSheetOpen)(true)}
       />
       {open && isPaper && <PageMenu page={page} onClose={close} />}
     </View>

@@ -7,13 +7,14 @@ import { ImportRow } from "@/components/import/ImportRow"
 import { Text } from "@/components/kit/Text"
 import { useMediaLibrary } from "@/lib/media/library"
 import { useT } from "@/lib/media/strings"
+import { cn } from "@/lib/ui/cn"
 
 import { UploadRow } from "./UploadRow"
 
 const MOST_UPLOAD_ROWS = 2
 
 /** The imports and uploads that are not done yet, each with its state. Empty when there are none. */
-export function Transfers(): ReactElement | null {
+export function Transfers({ className }: { className?: string }): ReactElement | null {
   const t = useT()
   const { imports, uploads } = useMediaLibrary()
   const jobs = Object.values(useStore(imports.state)).sort((a, b) => a.addedAt - b.addedAt)
@@ -21,7 +22,7 @@ export function Transfers(): ReactElement | null {
   const others = uploadIds.filter(id => !jobs.some(job => job.mediaId === id))
   if (jobs.length + others.length === 0) return null
   return (
-    <ScrollView className="max-h-44 grow-0" testID="transfers">
+    <ScrollView className={cn("max-h-44 grow-0", className)} testID="transfers">
       {jobs.map(job => (
         <ImportRow key={job.id} job={job} />
       ))}

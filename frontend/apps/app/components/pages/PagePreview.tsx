@@ -2,7 +2,7 @@ import type { Page } from "@sitenote/notebook/model/page"
 import { useEffect, useMemo, type ReactElement } from "react"
 import { View } from "react-native"
 
-import { PageThumbnail } from "@/components/canvas/PageThumbnail"
+import { DrawingThumbnail } from "@/components/drawings/DrawingCanvas"
 import { useScene } from "@/lib/canvas/use-scene"
 import { useEditor, usePageLook } from "@/lib/editor/context"
 
@@ -27,7 +27,7 @@ export function PagePreview({ page, size, layerId }: PagePreviewProps): ReactEle
   const look = layerId === undefined ? seen : alone
   return (
     <View className="rounded-sm bg-desk p-px">
-      <PageThumbnail page={page} scene={scene} look={look} width={size} height={size} />
+      <DrawingThumbnail page={page} scene={scene} look={look} width={size} height={size} />
     </View>
   )
 }

@@ -1,4 +1,5 @@
 import type { MediaServer } from "@sitenote/client/media/media-server"
+import type { ExportRequest } from "@sitenote/notebook/drawing/export"
 import type { Layer } from "@sitenote/notebook/model/layer"
 import type { Page } from "@sitenote/notebook/model/page"
 import { zipSync } from "fflate"
@@ -11,6 +12,9 @@ export interface ExportChoice {
   name: string
   pages: readonly Page[]
   layers: readonly Layer[]
+  background: boolean
+  /** Only what this person wrote. */
+  authorId?: string
 }
 
 type Bytes = Uint8Array<ArrayBuffer>
@@ -23,23 +27,25 @@ export interface ExportFormat {
 
 export async function fetchPdf(
   server: MediaServer,
-  { pages, layers }: ExportChoice,
+  { pages, layers, background, authorId }: ExportChoice,
   signal: AbortSignal
 ): Promise<Bytes> {
-  const data = { pageIds: pages.map(page => page.id), layerIds: layers.map(layer => layer.id) }
+  const ids = { pageIds: pages.map(page => page.id), layerIds: layers.map(layer => layer.id) }
+  const data: ExportRequest = { ...ids, background, authorId }
   const reply = await server.bytes({ method: "post", url: "/export/pdf", data, signal })
   return new Uint8Array(reply.data)
 }
 
 async function fetchJpegs(
   server: MediaServer,
-  { name, pages, layers }: ExportChoice,
+  { name, pages, layers, background, authorId }: ExportChoice,
   signal: AbortSignal
 ): Promise<OutgoingFile> {
   const pictures: Bytes[] = []
   for (const { id: pageId } of pages) {
     const layerIds = layers.flatMap(layer => (layer.pageId === pageId ? layer.id : [])).join()
-    const reply = await server.bytes({ url: "/export/jpeg", params: { pageId, layerIds }, signal })
+    const params = { pageId, layerIds, background, authorId }
+    const reply = await server.bytes({ url: "/export/jpeg", params, signal })
     pictures.push(new Uint8Array(reply.data))
   }
   if (pictures.length === 1) {

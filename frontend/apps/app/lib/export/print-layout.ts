@@ -6,7 +6,6 @@ import type { OpenNote } from "@sitenote/client/notes/open-note"
 import { drawPage } from "@sitenote/notebook/draw/draw-page"
 import { pageSvg } from "@sitenote/notebook/draw/svg"
 import { levelPixels, tilePixels, tilesCovering } from "@sitenote/notebook/drawing/tiles"
-import type { Layer } from "@sitenote/notebook/model/layer"
 import { byOrder } from "@sitenote/notebook/model/order"
 import { type Page, shownSize, type Size } from "@sitenote/notebook/model/page"
 import { Platform } from "react-native"
@@ -51,7 +50,7 @@ async function storedPicture(
 async function svgOf(
   note: OpenNote,
   page: Page,
-  layers: readonly Layer[],
+  { layers, background, authorId }: ExportChoice,
   pictureOf: (drawing: TiledPage) => Promise<string>
 ): Promise<string> {
   await note.loadPage(page.id)
@@ -61,18 +60,18 @@ async function svgOf(
 
   const chosen = layers.filter(layer => layer.pageId === page.id).sort(byOrder)
   const looks = chosen.map(({ id, opacity }) => ({ id, opacity, tint: null }))
-  const drawing = drawPage(page, content, { layers: looks, authorId: null, background: true })
+  const drawing = drawPage(page, content, { layers: looks, authorId: authorId ?? null, background })
   const drawn = drawing.layers.flatMap(layer => layer.drawables)
   const pictureIds = new Set(drawn.flatMap(item => (item.type === "picture" ? item.mediaId : [])))
 
   const { drawings } = mediaOfPage(page, content)
-  const background = page.background.type === "blank" ? undefined : drawings.shift()
+  const underlay = page.background.type === "blank" ? undefined : drawings.shift()
   const hrefs = new Map<string, string>()
   for (const picture of drawings) {
     const { mediaId } = picture.source
     if (pictureIds.delete(mediaId)) hrefs.set(mediaId, await pictureOf(picture))
   }
-  const backgroundHref = background && (await pictureOf(background))
+  const backgroundHref = underlay && background ? await pictureOf(underlay) : undefined
   return pageSvg(page, drawing, { backgroundHref, pictureHref: id => hrefs.get(id) })
 }
 
@@ -80,8 +79,9 @@ async function svgOf(
 export async function layOutPages(
   note: OpenNote,
   images: PageImages,
-  { name, pages, layers }: ExportChoice
+  choice: ExportChoice
 ): Promise<PrintLayout> {
+  const { name, pages } = choice
   const finestLevel = pages.length > MANY_PAGES ? FINEST_LEVEL - 1 : FINEST_LEVEL
   const pictureOf = (drawing: TiledPage) => storedPicture(images, drawing, finestLevel)
   const first = shownSize(pages[0]!)
@@ -96,7 +96,7 @@ export async function layOutPages(
     css += `@page p${index}{size:${widthPt}pt ${heightPt}pt;margin:0}`
     // A hair shorter than the paper, or rounding would add a blank page.
     const style = `page:p${index};width:100%;aspect-ratio:${widthPt}/${heightPt - 0.5}`
-    body += `<section style="${style}">${await svgOf(note, page, layers, pictureOf)}</section>`
+    body += `<section style="${style}">${await svgOf(note, page, choice, pictureOf)}</section>`
   }
   const head = `<meta charset="utf-8"><style>@page{margin:0}${css}</style>`
   const html = `<!doctype html><html><head>${head}</head><body>${body}</body></html>`

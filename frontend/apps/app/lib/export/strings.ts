@@ -14,6 +14,8 @@ export const { t, useT } = defineStrings("export", {
     zipped: "One picture a page, in a ZIP file.",
     layers: "Layers",
     layersHint: "A layer that is switched off is left out of the file.",
+    background: "Background",
+    onlyBy: "Only what {{name}} wrote",
     private: "Private: only you can see it in the app",
     unlocked: "The original PDF is locked with a password. The export will have none.",
     offlinePdf:
@@ -34,6 +36,8 @@ export const { t, useT } = defineStrings("export", {
     zipped: "1ページ1枚の画像を、ZIPファイルにまとめます。",
     layers: "レイヤー",
     layersHint: "オフにしたレイヤーはファイルに含まれません。",
+    background: "背景",
+    onlyBy: "{{name}}の書き込みだけ",
     private: "非公開: アプリでは自分だけに表示されます",
     unlocked: "元のPDFはパスワードで保護されていますが、書き出すファイルには付きません。",
     offlinePdf:

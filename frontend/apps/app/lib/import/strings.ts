@@ -2,7 +2,7 @@ import { defineStrings } from "@/lib/i18n/strings"
 
 export const { t, useT } = defineStrings("import", {
   en: {
-    insert: "Add a drawing or photo",
+    insert: "Insert file or photo",
     import: "Import a drawing or photo",
     addAs: "Add as",
     asPages: "New pages",
@@ -35,7 +35,7 @@ export const { t, useT } = defineStrings("import", {
     saveOriginal: "Save the original",
   },
   ja: {
-    insert: "図面・写真を追加",
+    insert: "ファイル・写真を挿入",
     import: "図面・写真を取り込む",
     addAs: "追加先",
     asPages: "新しいページ",
