@@ -9,7 +9,7 @@ export const MAX_STROKE_POINTS = 10_000
 // it passes through JSON and the device store unescaped, and costs far less heap than a typed array.
 const ALPHABET = "ABCDEFGHIJKLMNOPQRSTUVWXYZabcdefghijklmnopqrstuvwxyz0123456789-_"
 const MORE = 32
-const MAX_DIGITS = 10
+const MAX_WEIGHT = MORE ** 10
 const STEPS_PER_UNIT = [100, 100, 100, 1] as const
 
 const CHAR_CODES = Uint8Array.from(ALPHABET, char => char.charCodeAt(0))
@@ -51,7 +51,7 @@ export function walkInk(
   let weight = 1
   for (let i = 0; i < ink.length; i++) {
     const digit = DIGITS[ink.charCodeAt(i)] ?? -1
-    if (digit < 0 || weight >= MORE ** MAX_DIGITS) return false
+    if (digit < 0 || weight >= MAX_WEIGHT) return false
     value += (digit & (MORE - 1)) * weight
     if (digit >= MORE) {
       weight *= MORE
@@ -67,6 +67,31 @@ export function walkInk(
     axis = (axis + 1) & 3
   }
   return axis === 0 && weight === 1
+}
+
+/** Filled by `readPositions`: x and y of each point in turn, in hundredths of a point. */
+export const positions = new Int32Array(2 * MAX_STROKE_POINTS)
+
+/**
+ * Reads valid ink into `positions` and gives how many numbers that took. A page does this for every
+ * stroke as it opens, so it allocates nothing and passes over pressure and time.
+ */
+export function readPositions(ink: string): number {
+  let count = 0
+  for (let i = 0; i < ink.length;) {
+    for (const end = count + 2; count < end; count++) {
+      let digit = DIGITS[ink.charCodeAt(i++)]!
+      let value = digit & 31
+      for (let shift = 5; digit > 31; shift += 5) {
+        digit = DIGITS[ink.charCodeAt(i++)]!
+        value |= (digit & 31) << shift
+      }
+      positions[count] = (count > 1 ? positions[count - 2]! : 0) + ((value >>> 1) ^ -(value & 1))
+    }
+    while (DIGITS[ink.charCodeAt(i++)]! > 31);
+    while (DIGITS[ink.charCodeAt(i++)]! > 31);
+  }
+  return count
 }
 
 export function decodeInk(ink: string): InkPoint[] {

@@ -1,14 +1,14 @@
 import { writeCentreLine, writeOutline } from "../draw/ink/outline"
 import { PathWriter } from "../draw/ink/path-writer"
-import { type Sample, simplify } from "../draw/ink/samples"
+import { distance, type Sample, simplify } from "../draw/ink/samples"
 import type { Nib } from "../draw/ink/spine"
-import { linesWithin, transformLine, uncutLines } from "../draw/ink/visible-lines"
+import { linesWithin, uncutLines } from "../draw/ink/visible-lines"
 import type { Box } from "../geometry/box"
 import { IDENTITY, type Matrix, multiply, scaleOf } from "../geometry/matrix"
-import { walkInk } from "../ink/codec"
+import { positions, readPositions } from "../ink/codec"
 import type { Stroke } from "../items/item"
 import { type Lens, PIXEL } from "./lens"
-import { cachedSpine } from "./spine-cache"
+import { placedSpine } from "./spine-cache"
 
 /** Below this width, pressure cannot be seen. */
 const THINNEST_OUTLINE = 1.5 * PIXEL
@@ -19,6 +19,7 @@ const LARGEST_SKETCH = 32 * PIXEL
 
 const TOLERANCE = 0.15 * PIXEL
 const SKETCH_TOLERANCE = 0.3 * PIXEL
+const SKETCH_STEP = 0.75 * PIXEL
 const LEAST_CURVE = 4 * PIXEL
 
 export const createScreenPath = (): PathWriter => new PathWriter(1, LEAST_CURVE)
@@ -44,8 +45,8 @@ export function traceStroke(
   if (isThin && size < LARGEST_SKETCH && stroke.cuts.length === 0) {
     return sketch(path, stroke.ink, matrix)
   }
-  for (const line of uncutLines(cachedSpine(stroke), stroke.cuts)) {
-    traceLine(path, transformLine(matrix, line), lens, lineWidth)
+  for (const line of uncutLines(placedSpine(stroke, matrix), stroke.cuts)) {
+    traceLine(path, line, lens, lineWidth)
   }
 }
 
@@ -62,32 +63,29 @@ export function traceLine(
 
 /** Straight from the stored points: this is what a whole drawing's worth of notes goes through. */
 function sketch(path: PathWriter, ink: string, matrix: Matrix): void {
-  const a = matrix[0]
-  const b = matrix[1]
-  const c = matrix[2]
-  const d = matrix[3]
+  const count = readPositions(ink)
+  const a = matrix[0] / 100
+  const b = matrix[1] / 100
+  const c = matrix[2] / 100
+  const d = matrix[3] / 100
+  const leastStep = SKETCH_STEP * SKETCH_STEP
   const samples: Sample[] = []
-  let x = 0
-  let y = 0
   let keptX = Infinity
   let keptY = Infinity
-  const keep = (): void => {
-    samples.push({ x: x + matrix[4], y: y + matrix[5], radius: 0, at: 0 })
+  for (let i = 0; i < count; i += 2) {
+    const x = a * positions[i]! + c * positions[i + 1]! + matrix[4]
+    const y = b * positions[i]! + d * positions[i + 1]! + matrix[5]
+    if (i < count - 2 && (x - keptX) * (x - keptX) + (y - keptY) * (y - keptY) < leastStep) continue
+    samples.push({ x: Math.round(x) | 0, y: Math.round(y) | 0, radius: 0, at: 0 })
     keptX = x
     keptY = y
   }
-  walkInk(ink, (ownX, ownY) => {
-    x = a * ownX + c * ownY
-    y = b * ownX + d * ownY
-    if ((x - keptX) * (x - keptX) + (y - keptY) * (y - keptY) >= 0.5 * PIXEL * PIXEL) keep()
-  })
-  if (samples.length === 1 && Math.abs(x - keptX) + Math.abs(y - keptY) < PIXEL / 2) {
-    // A hairline has next to no caps, so a dot needs some length to show.
-    x = keptX + PIXEL / 2
-  }
-  if (x !== keptX || y !== keptY) keep()
 
   const kept = simplify(samples, SKETCH_TOLERANCE)
-  path.moveTo(kept[0]!)
-  for (let i = 1; i < kept.length; i++) path.lineTo(kept[i]!)
+  const first = kept[0]!
+  path.moveTo(first)
+  // A hairline has next to no caps, so a dot needs some length to show.
+  if (kept.length < 3 && distance(first, kept[kept.length - 1]!) < PIXEL / 2) {
+    path.lineTo({ x: first.x + PIXEL / 2, y: first.y })
+  } else for (let i = 1; i < kept.length; i++) path.lineTo(kept[i]!)
 }

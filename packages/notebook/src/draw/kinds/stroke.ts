@@ -1,6 +1,6 @@
-import { type Box, grow } from "../../geometry/box"
+import { type Box, boxAround, grow } from "../../geometry/box"
 import { scaleOf } from "../../geometry/matrix"
-import { decodeInk, walkInk } from "../../ink/codec"
+import { decodeInk, positions, readPositions } from "../../ink/codec"
 import type { Stroke } from "../../items/item"
 import type { PathDrawable } from "../drawable"
 import { writeCentreLine, writeOutline } from "../ink/outline"
@@ -31,33 +31,48 @@ export function drawStroke(stroke: Stroke): PathDrawable[] {
 
 /** Holds all that is left of the stroke. An uncut one is measured without working out its curve. */
 export function strokeBounds(stroke: Stroke): Box | null {
-  const [a, b, c, d, e, f] = stroke.transform
-  const box = { minX: Infinity, minY: Infinity, maxX: -Infinity, maxY: -Infinity }
-  let count = 0
-  let lastX = 0
-  let lastY = 0
+  const radius = (stroke.width * scaleOf(stroke.transform)) / 2
+  const reach = (stroke.pen ?? "pressure") === "pressure" ? radius * WIDEST : radius
+  if (stroke.cuts.length === 0) {
+    const { box, swing } = measurePoints(stroke)
+    if (swing <= radius * 2) return grow(box, reach + swing)
+  }
+  const lines = uncutLines(spineOf(decodeInk(stroke.ink), stroke), stroke.cuts)
+  if (lines.length === 0) return null
+  return grow(boxAround(transformLine(stroke.transform, lines.flat())), reach)
+}
+
+/** The box of the stored points on the sheet, and how far the curve through them may leave it. */
+function measurePoints({ ink, transform }: Stroke): { box: Box; swing: number } {
+  const count = readPositions(ink)
+  const a = transform[0]
+  const b = transform[1]
+  const c = transform[2]
+  const d = transform[3]
+  let lastX = a * positions[0]! + c * positions[1]!
+  let lastY = b * positions[0]! + d * positions[1]!
+  let minX = lastX
+  let maxX = lastX
+  let minY = lastY
+  let maxY = lastY
   let longestStep = 0
-  const include = (ownX: number, ownY: number): void => {
-    const x = a * ownX + c * ownY + e
-    const y = b * ownX + d * ownY + f
-    if (x < box.minX) box.minX = x
-    if (x > box.maxX) box.maxX = x
-    if (y < box.minY) box.minY = y
-    if (y > box.maxY) box.maxY = y
+  for (let i = 2; i < count; i += 2) {
+    const x = a * positions[i]! + c * positions[i + 1]!
+    const y = b * positions[i]! + d * positions[i + 1]!
+    if (x < minX) minX = x
+    else if (x > maxX) maxX = x
+    if (y < minY) minY = y
+    else if (y > maxY) maxY = y
     const step = (x - lastX) * (x - lastX) + (y - lastY) * (y - lastY)
-    if (count++ > 0 && step > longestStep) longestStep = step
+    if (step > longestStep) longestStep = step
     lastX = x
     lastY = y
   }
-  const radius = (stroke.width * scaleOf(stroke.transform)) / 2
-  const reach = (stroke.pen ?? "pressure") === "pressure" ? radius * WIDEST : radius
-
-  if (stroke.cuts.length === 0) walkInk(stroke.ink, include)
-  if (count > 0 && count < 3) return grow(box, reach)
-  const swing = Math.sqrt(longestStep) * MOST_SWING
-  if (count > 0 && swing <= radius * 2) return grow(box, reach + swing)
-
-  const lines = uncutLines(spineOf(decodeInk(stroke.ink), stroke), stroke.cuts)
-  for (const line of lines) for (const { x, y } of line) include(x, y)
-  return lines.length > 0 ? grow(box, reach) : null
+  const box = {
+    minX: minX / 100 + transform[4],
+    minY: minY / 100 + transform[5],
+    maxX: maxX / 100 + transform[4],
+    maxY: maxY / 100 + transform[5],
+  }
+  return { box, swing: count > 4 ? (Math.sqrt(longestStep) / 100) * MOST_SWING : 0 }
 }
