@@ -1,5 +1,5 @@
 import { boxAround, centreOf, cornersOf } from "../geometry/box"
-import { rotation, transformPoint, type Vec } from "../geometry/matrix"
+import { about, rotation, transformPoint, type Vec } from "../geometry/matrix"
 import { distanceToSegment } from "../hit/segments"
 
 const SAMPLES = 64
@@ -80,13 +80,16 @@ function fit(
 }
 
 function bestFit(shape: "rectangle" | "ellipse", points: Vec[]): Snapped & { error: number } {
-  const fits = Array.from({ length: 45 }, (_, i) => (i * Math.PI) / 90).map(angle => ({
+  const angles = Array.from({ length: 45 }, (_, i) => (i * Math.PI) / 90)
+  const fits = angles.map(angle => ({ angle, ...fit(shape, points, angle) }))
+  const {
     angle,
-    error: fit(shape, points, angle).error,
-  }))
-  const { angle, error } = fits.reduce((best, each) => (each.error < best.error ? each : best))
+    error,
+    points: outline,
+  } = fits.reduce((best, each) => (each.error < best.error ? each : best))
   const squared = roundAngle(angle, Math.PI / 2, 1.5 * ANGLE_TOLERANCE)
-  return { ...fit(shape, points, squared), error }
+  const level = about(rotation(squared - angle), centreOf(boxAround(outline)))
+  return { shape, error, points: outline.map(point => transformPoint(level, point)) }
 }
 
 /** The line, rectangle or ellipse that a stroke was meant to be, if it is close to one. */

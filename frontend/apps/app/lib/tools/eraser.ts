@@ -27,8 +27,9 @@ export const eraser: Tool = {
     return {
       move,
       commit() {
-        const editable = stage.editable()
-        const cuts = erasure.cuts().filter(({ item }) => editable(item))
+        // A layer locked during the gesture would have the whole of it refused.
+        const { layers } = editor.replica.outline
+        const cuts = erasure.cuts().filter(({ item }) => !layers.get(item.layerId)?.locked)
         if (cuts.length === 0 || !editor.commit(cutItems(pageId, cuts))) return
         const { tool, lastPen } = stage.state.getState()
         if (eraserReturns && tool === eraser) stage.choose(lastPen)

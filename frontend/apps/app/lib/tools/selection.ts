@@ -31,6 +31,7 @@ export class Selection {
     tapped: null,
   }))
   private ids = new Set<string>()
+  private unfollow: (() => void) | null = null
 
   constructor(private readonly stage: Stage) {}
 
@@ -60,12 +61,14 @@ export class Selection {
   clear(): void {
     const { selected, tapped } = this.state.getState()
     this.ids = new Set()
+    this.unfollow?.()
+    this.unfollow = null
     if (selected || tapped) this.state.setState({ selected: null, tapped: null })
   }
 
-  follow({ outline, items }: NoteChange): void {
+  private follow({ outline, items }: NoteChange): void {
     const changed = items.get(this.stage.pageId) ?? []
-    if (this.current && (outline || [...changed].some(id => this.ids.has(id)))) this.refresh()
+    if (outline || [...changed].some(id => this.ids.has(id))) this.refresh()
   }
 
   refresh(): void {
@@ -82,6 +85,8 @@ export class Selection {
 
   private publish(picked: Item[], items: Item[]): void {
     const scene = this.stage.scene!
+    // Subscribed after the scene, so that the scene is current when this hears of a change.
+    this.unfollow ??= this.stage.editor.replica.subscribe(change => this.follow(change))
     this.ids = new Set(items.map(item => item.id))
     const box = unionOf(items.map(item => scene.entryOf(item.id)!))
     this.state.setState({ selected: { picked, items, box }, tapped: null })

@@ -157,9 +157,8 @@ export class Stage {
 
   /** Follows the note and my place in it. Gives the function that stops it. */
   watch(): () => void {
-    const { replica, store, myView } = this.editor
+    const { store, myView } = this.editor
     const stops = [
-      replica.subscribe(change => this.selection.follow(change)),
       myView.subscribe(() => this.selection.refresh()),
       store.subscribe((now, before) => {
         if (now.pageId === before.pageId) return this.selection.refresh()
@@ -169,6 +168,7 @@ export class Stage {
     ]
     return () => {
       this.settle()
+      this.selection.clear()
       this.strip.close()
       for (const stop of stops) stop()
     }
