@@ -21,6 +21,19 @@ program
   .action(async email => (await import("./cli/token")).printToken(email))
 
 program
+  .command("backup")
+  .description("copy the database and every file; the server may be running")
+  .argument("<folder>", "a new or empty folder")
+  .action(async folder => (await import("./cli/backup")).backUpTo(folder))
+
+program
+  .command("restore")
+  .description("put a backup in place; every node must be stopped")
+  .argument("<folder>", "a folder written by `backup`")
+  .option("--replace", "overwrite a database that is not empty")
+  .action(async (folder, options) => (await import("./cli/backup")).restoreFrom(folder, options))
+
+program
   .command("org")
   .description("manage organizations")
   .command("create")

@@ -4,9 +4,12 @@ import { and, eq } from "drizzle-orm"
 import { members } from "../accounts/tables"
 import type { Actor } from "../auth/sessions"
 import { ApiError, forbidden, notFound } from "../http/errors"
+import { rehomeTrash } from "../notes/trash"
 import type { Services } from "../services"
 import { folderAudience, requireFolder } from "./access"
 import { folders } from "./tables"
+
+const FOREIGN_KEY_VIOLATION = "23503"
 
 export async function createFolder(
   { db, bus }: Services,
@@ -47,10 +50,12 @@ export async function deleteFolder({ db, bus }: Services, actor: Actor, id: stri
   }
   const audience = await folderAudience(db, id)
   await db
-    .delete(folders)
-    .where(eq(folders.id, id))
+    .transaction(async tx => {
+      await rehomeTrash(tx, id)
+      await tx.delete(folders).where(eq(folders.id, id))
+    })
     .catch(error => {
-      if (error.cause?.code !== "23503") throw error
+      if (error.cause?.code !== FOREIGN_KEY_VIOLATION) throw error
       throw new ApiError(409, "folder_not_empty", "Move or delete the folder's notes first")
     })
   for (const userId of audience) bus.publish("lists.changed", { userIds: [userId] })

@@ -15,7 +15,7 @@ const CLI = packagePath("dist/cli.js")
 
 /** Runs the built command. Rejects with `{code, stdout, stderr}` if it fails. */
 export async function sitenote(env: Environment, ...args: string[]): Promise<string> {
-  const options = { env: { PATH: process.env.PATH, ...env } }
+  const options = { env: { PATH: process.env.PATH, ...env }, timeout: 120_000 }
   return (await promisify(execFile)(process.execPath, [CLI, ...args], options)).stdout.trim()
 }
 
