@@ -38,7 +38,7 @@ export function Cell({ label, chosen, onPress, children }: CellProps): ReactElem
 export function Dot({ color, size }: { color: string; size: number }): ReactElement {
   return (
     <View
-      className="rounded-full border border-outline"
+      className="rounded-full border border-outline dark:border-muted-foreground"
       style={{ width: size, height: size, backgroundColor: color }}
     />
   )

@@ -21,7 +21,7 @@ export function Divider(): ReactElement {
 export function Card({ className, ...props }: ViewProps): ReactElement {
   return (
     <View
-      className={cn("overflow-hidden rounded-2xl border border-border bg-background", className)}
+      className={cn("overflow-hidden rounded-2xl border border-outline bg-background", className)}
       {...props}
     />
   )

@@ -34,7 +34,11 @@ export function PageStage(): ReactElement {
   useShortcuts(stage, TOOLS)
 
   return (
-    <View className="flex-1" onLayout={event => setWidth(event.nativeEvent.layout.width)}>
+    <View
+      testID="page-stage"
+      className="flex-1"
+      onLayout={event => setWidth(event.nativeEvent.layout.width)}
+    >
       <View className="flex-1 overflow-hidden bg-desk web:overflow-clip">
         <Paper
           viewport={stage.editor.viewport}

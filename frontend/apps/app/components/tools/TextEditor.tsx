@@ -24,6 +24,7 @@ function Input({ draft }: { draft: Draft }): ReactElement {
   const { viewport } = editor
   const input = useRef<TextInput>(null)
   const [initialText] = useState(draft.text)
+  const [hasFocused, setHasFocused] = useState(false)
   const { color, fontSize, maxWidth, transform } = draft
   const matrix = useViewMatrix(viewport)
   const keyboard = useKeyboardState(state => (state.isVisible ? state.height : 0))
@@ -56,6 +57,8 @@ function Input({ draft }: { draft: Draft }): ReactElement {
         multiline
         aria-label={t("typeHere")}
         defaultValue={initialText}
+        selection={hasFocused ? undefined : { start: initialText.length, end: initialText.length }}
+        onFocus={() => setHasFocused(true)}
         maxLength={MAX_TEXT_LENGTH}
         allowFontScaling={false}
         textAlignVertical="top"
@@ -64,11 +67,12 @@ function Input({ draft }: { draft: Draft }): ReactElement {
           const composing = "isComposing" in nativeEvent && nativeEvent.isComposing
           if (nativeEvent.key === "Escape" && !composing) typing.finish()
         }}
-        className="p-0 web:overflow-hidden web:outline-none"
+        className="p-0 web:overflow-hidden"
         style={{
           width: maxWidth * ratio,
           height: height * ratio,
           color,
+          outlineWidth: 0,
           fontFamily: PAGE_FONT,
           fontSize: INPUT_FONT_SIZE,
           lineHeight: INPUT_FONT_SIZE * LINE_HEIGHT,
