@@ -1,5 +1,9 @@
 import { expect, type Page } from "@playwright/test"
+import { type Colour, decode, find } from "@sitenote/api/drawings/testing/pixels"
+import { type Spot, surfaceOf } from "./pen"
 import { button } from "./shell"
+
+const MARGIN = 80
 
 export interface TestFile {
   name: string
@@ -38,4 +42,19 @@ export async function importFiles(page: Page, ...files: TestFile[]): Promise<voi
 export async function whenSharp(page: Page): Promise<void> {
   const sharp = page.locator(`${BACKGROUND}:not([aria-busy="true"])`)
   await expect(sharp.last()).toBeAttached({ timeout: 30_000 })
+}
+
+/** The middle of what the page shows in a colour, once it shows any. */
+export async function spotOf(page: Page, colour: Colour, surface?: string): Promise<Spot> {
+  let spot: Spot = [0, 0]
+  const look = async () => {
+    const { x, y, width, height } = (await surfaceOf(page, surface).boundingBox())!
+    // Clear of the buttons and colour dots that float along the top and the bottom.
+    const clip = { x, y: y + MARGIN, width, height: height - 2 * MARGIN }
+    const found = find(await decode(await page.screenshot({ clip, scale: "css" })), colour)
+    spot = [Math.round(found.x - clip.width / 2), Math.round(found.y - clip.height / 2)]
+    return found.count
+  }
+  await expect.poll(look, "something of that colour").toBeGreaterThan(20)
+  return spot
 }

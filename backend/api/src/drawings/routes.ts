@@ -8,6 +8,7 @@ import {
   encodeTileBundle,
   TILE_BUNDLE_TYPE,
 } from "@sitenote/notebook/drawing/tile-bundle"
+import { LEVEL_STEP } from "@sitenote/notebook/drawing/tiles"
 import { IDENTITY, type Matrix } from "@sitenote/notebook/geometry/matrix"
 import { idSchema, matrixSchema } from "@sitenote/notebook/model/values"
 import { type AnyElysia, Elysia } from "elysia"
@@ -22,7 +23,8 @@ import type { Source } from "./renderer"
 
 const count = z.coerce.number().int().nonnegative()
 const pageParams = z.object({ id: idSchema, index: count })
-const tileParams = pageParams.extend({ level: count, column: count, row: count })
+const level = z.coerce.number().nonnegative().multipleOf(LEVEL_STEP)
+const tileParams = pageParams.extend({ level, column: count, row: count })
 
 const imageReply = ({ bytes, contentType }: EncodedImage) => bytesReply(bytes, contentType)
 

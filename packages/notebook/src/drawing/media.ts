@@ -3,7 +3,7 @@ import { z } from "zod"
 import { idSchema } from "../model/values"
 import { titleSchema } from "../protocol/note"
 import { MOST_TILES_IN_BUNDLE } from "./tile-bundle"
-import { DEEPEST_LEVEL } from "./tiles"
+import { DEEPEST_LEVEL, LEVEL_STEP } from "./tiles"
 
 /** 500 MB as both Windows and phones count it, so a file that either shows as 500 MB passes. */
 export const MAX_FILE_BYTES = 500 * 1024 * 1024
@@ -90,7 +90,7 @@ export const importRequestSchema = z.object({
 export type ImportRequest = z.infer<typeof importRequestSchema>
 
 export const tileSchema = z.object({
-  level: z.int().min(0).max(DEEPEST_LEVEL),
+  level: z.number().min(0).max(DEEPEST_LEVEL).multipleOf(LEVEL_STEP),
   column: z
     .int()
     .min(0)

@@ -1,8 +1,8 @@
-import type { Tile } from "./tiles"
+import { LEVEL_STEP, type Tile } from "./tiles"
 
 /**
  * Many tiles in one reply: a run of records, each a header and an image. The header holds the
- * format's version, the image type and the level (a byte each), then the column and row (two bytes
+ * format's version, the image type and the level in steps (a byte each), then the column and row (two bytes
  * each) and the image's length (four), big-endian.
  */
 
@@ -28,7 +28,7 @@ export function encodeTileBundle(images: readonly TileImage[]): Uint8Array<Array
   const view = new DataView(bundle.buffer)
   let at = 0
   for (const { tile, contentType, bytes } of images) {
-    bundle.set([VERSION, IMAGE_TYPES.indexOf(contentType), tile.level], at)
+    bundle.set([VERSION, IMAGE_TYPES.indexOf(contentType), tile.level / LEVEL_STEP], at)
     view.setUint16(at + 3, tile.column)
     view.setUint16(at + 5, tile.row)
     view.setUint32(at + 7, bytes.length)
@@ -50,7 +50,7 @@ export function decodeTileBundle(bundle: Uint8Array): TileImage[] {
     if (end > bundle.length) throw new Error("The tile bundle is cut short")
     images.push({
       tile: {
-        level: view.getUint8(at + 2),
+        level: view.getUint8(at + 2) * LEVEL_STEP,
         column: view.getUint16(at + 3),
         row: view.getUint16(at + 5),
       },

@@ -2,15 +2,15 @@ import fc from "fast-check"
 import { describe, expect, it } from "vitest"
 import { isPaperSized } from "./picture-size"
 import { decodeTileBundle, encodeTileBundle } from "./tile-bundle"
-import { DEEPEST_LEVEL, levelFor, tileExists, tileRect, tilesCovering } from "./tiles"
+import { DEEPEST_LEVEL, LEVEL_STEP, levelFor, tileExists, tileRect, tilesCovering } from "./tiles"
 
 const side = fc.double({ min: 1, max: 40_000, noNaN: true })
 const source = fc.record({ width: side, height: side })
 
 describe("the tile pyramid @drawings", () => {
   it("covers a page exactly, with tiles that all exist", () => {
-    const covers = fc.property(source, fc.nat(4), (size, level) => {
-      const tiles = tilesCovering(size, level)
+    const covers = fc.property(source, fc.nat(8), (size, steps) => {
+      const tiles = tilesCovering(size, steps * LEVEL_STEP)
       const area = tiles
         .map(tile => tileRect(size, tile))
         .reduce((sum, r) => sum + r.width * r.height, 0)
@@ -35,7 +35,7 @@ describe("the tile pyramid @drawings", () => {
       0,
       1,
       1,
-      2,
+      1.5,
       DEEPEST_LEVEL,
     ])
     expect(levelFor(size, 50, 4032)).toBe(3)
@@ -44,7 +44,7 @@ describe("the tile pyramid @drawings", () => {
   it("reads back a bundle, and notices one that was cut short", () => {
     const images = [
       {
-        tile: { level: 11, column: 2047, row: 300 },
+        tile: { level: 10.5, column: 2047, row: 300 },
         contentType: "image/jpeg",
         bytes: Uint8Array.of(1, 2),
       },

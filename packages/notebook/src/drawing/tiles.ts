@@ -1,14 +1,17 @@
 /**
  * The tile pyramid of one page of a PDF or picture. Level 0 holds the whole page in one tile and
- * each level doubles it. Only the page's proportions matter, so `source` may be in any unit, and
+ * each whole level doubles it, with a half level between.
+ * Only the page's proportions matter, so `source` may be in any unit, and
  * rectangles come back in that unit.
  */
 
 export const TILE_PIXELS = 512
 export const PREVIEW_PIXELS = 1024
 export const DEEPEST_LEVEL = 11
+/** With whole levels only, a view would be drawn with up to three times the pixels it shows. */
+export const LEVEL_STEP = 0.5
 
-/** A tile stretched by up to a tenth still looks sharp, and the next level costs four times more. */
+/** A tile stretched by up to a tenth still looks sharp, and the next level costs twice as much. */
 const TOLERATED_STRETCH = 1.1
 
 export interface SourceSize {
@@ -52,7 +55,8 @@ export function levelFor(
 ): number {
   const shown = Math.max(source.width, source.height) * pixelsPerUnit
   const wanted = Math.min(shown / TOLERATED_STRETCH, nativePixels)
-  return Math.min(DEEPEST_LEVEL, Math.max(0, Math.ceil(Math.log2(wanted / TILE_PIXELS))))
+  const level = Math.ceil(Math.log2(wanted / TILE_PIXELS) / LEVEL_STEP) * LEVEL_STEP
+  return Math.min(DEEPEST_LEVEL, Math.max(0, level))
 }
 
 export function tileExists(source: SourceSize, tile: Tile): boolean {
@@ -105,11 +109,6 @@ function span(start: number, length: number, units: number, pixels: number): num
   if (to <= from) return []
   const first = Math.floor(from / TILE_PIXELS)
   return Array.from({ length: Math.ceil(to / TILE_PIXELS) - first }, (_, index) => first + index)
-}
-
-/** The tile one level up that contains this one, to show while this one loads. */
-export function parentTile({ level, column, row }: Tile): Tile | undefined {
-  return level > 0 ? { level: level - 1, column: column >> 1, row: row >> 1 } : undefined
 }
 
 export function tileKey({ level, column, row }: Tile): string {

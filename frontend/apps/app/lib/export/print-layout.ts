@@ -5,7 +5,12 @@ import { PREVIEW_LEVEL, type TiledPage } from "@sitenote/client/media/tile-view"
 import type { OpenNote } from "@sitenote/client/notes/open-note"
 import { drawPage } from "@sitenote/notebook/draw/draw-page"
 import { pageSvg } from "@sitenote/notebook/draw/svg"
-import { levelPixels, tilePixels, tilesCovering } from "@sitenote/notebook/drawing/tiles"
+import {
+  LEVEL_STEP,
+  levelPixels,
+  tilePixels,
+  tilesCovering,
+} from "@sitenote/notebook/drawing/tiles"
 import { byOrder } from "@sitenote/notebook/model/order"
 import { type Page, shownSize, type Size } from "@sitenote/notebook/model/page"
 import { Platform } from "react-native"
@@ -29,7 +34,7 @@ async function storedPicture(
   { source, size, isPicture }: TiledPage,
   finestLevel: number
 ): Promise<string> {
-  for (let level = finestLevel; level > PREVIEW_LEVEL; level--) {
+  for (let level = finestLevel; level > PREVIEW_LEVEL; level -= LEVEL_STEP) {
     const tiles = tilesCovering(size, level)
     const uris = (await images.findTiles(source, tiles)).flatMap(uri => uri ?? [])
     if (uris.length < tiles.length) continue

@@ -169,7 +169,9 @@ export class Keeper {
     if (this.isUnsent(source.mediaId)) return
     const nativePixels = isPicture ? await this.images.nativePixels(source, signal) : Infinity
     const pixels = this.screenPixels * KEPT_ZOOM * Math.min(1, share)
-    const deepest = levelFor(size, pixels / Math.max(size.width, size.height), nativePixels)
+    // Whole levels only: the next finer one stands in for a half level.
+    const pixelsPerUnit = pixels / Math.max(size.width, size.height)
+    const deepest = Math.ceil(levelFor(size, pixelsPerUnit, nativePixels))
     const tiles: Tile[] = []
     for (let level = PREVIEW_LEVEL + 1; level <= deepest; level++) {
       tiles.push(...tilesCovering(size, level))

@@ -1,7 +1,7 @@
 import { MOST_TILES_IN_BUNDLE } from "@sitenote/notebook/drawing/tile-bundle"
 import {
+  LEVEL_STEP,
   levelFor,
-  parentTile,
   type SourceRect,
   type SourceSize,
   type Tile,
@@ -14,11 +14,12 @@ import { createStore, type StoreApi } from "zustand/vanilla"
 import { type Failure, failureOf } from "./failure"
 import type { MediaLibrary } from "./library"
 import type { ImageSource } from "./page-images"
+import { around, commonPart, intersects } from "./rects"
 
 /** A tile is 1 MB once decoded. A view that would need more of them is drawn a level coarser. */
 export const MOST_TILES_IN_VIEW = 80
-/** Tiles of an earlier view, which stay under the new ones until those have appeared. */
-export const MOST_STAND_INS = 40
+/** Tiles of other levels, which lie under the wanted ones until those have appeared. */
+export const MOST_STAND_INS = 80
 /** The preview is as fine as this level. */
 export const PREVIEW_LEVEL = 1
 
@@ -48,10 +49,9 @@ export interface TiledPage {
 interface Request {
   keys: ReadonlySet<string>
   abort: AbortController
+  /** Its tiles are not on the device, so it is waiting for the server. */
+  remote: boolean
 }
-
-const intersects = (a: SourceRect, b: SourceRect): boolean =>
-  a.x < b.x + b.width && b.x < a.x + a.width && a.y < b.y + b.height && b.y < a.y + a.height
 
 /** Decides which images show one page for a moving view, and fetches them. */
 export class TileView {
@@ -100,6 +100,7 @@ export class TileView {
     this.wanted = new Map(this.tilesFor(view, pixelsPerUnit).map(tile => [tileKey(tile), tile]))
     for (const request of this.requests) {
       if (![...request.keys].some(key => this.wanted.has(key))) this.drop(request)
+      else if (request.remote) void this.holdStandIns(request)
     }
     const asked = new Set([...this.requests].flatMap(request => [...request.keys]))
     const needed = [...this.wanted].filter(([key]) => !this.held.has(key) && !asked.has(key))
@@ -121,7 +122,7 @@ export class TileView {
     const baseLevel = source.earlier ? 0 : PREVIEW_LEVEL
     if (this.nativePixels === null) return []
     const sharpLevel = levelFor(size, pixelsPerUnit, this.nativePixels)
-    for (let level = sharpLevel; level > baseLevel; level--) {
+    for (let level = sharpLevel; level > baseLevel; level -= LEVEL_STEP) {
       const tiles = tilesCovering(size, level, view)
       if (tiles.length <= MOST_TILES_IN_VIEW) return tiles
     }
@@ -154,7 +155,7 @@ export class TileView {
   }
 
   private async request(tiles: ReadonlyMap<string, Tile>): Promise<void> {
-    const request = { keys: new Set(tiles.keys()), abort: new AbortController() }
+    const request = { keys: new Set(tiles.keys()), abort: new AbortController(), remote: false }
     const { signal } = request.abort
     const { images, patience, uploads } = this.media
     const { source } = this.page
@@ -164,13 +165,14 @@ export class TileView {
       try {
         missing = await this.holdStored(missing, signal)
         if (missing.length > 0) {
+          request.remote = true
+          void this.holdStandIns(request)
           await uploads.whenSent([source.mediaId], signal)
           this.hold(await images.fetchTiles(source, missing, signal), signal)
         }
         break
       } catch {
-        // Trouble with the page itself is reported by the base; here a coarser view must do.
-        await this.holdAncestors(missing, signal).catch(() => {})
+        // Trouble with the page itself is reported by the base; here the stand-ins must do.
         await patience.wait(source.mediaId, attempt, signal)
       }
     }
@@ -188,11 +190,20 @@ export class TileView {
     return tiles.filter((_, index) => !uris[index])
   }
 
-  private async holdAncestors(tiles: Tile[], signal: AbortSignal): Promise<void> {
-    while (tiles.length > 0 && !signal.aborted) {
-      const parents = tiles.flatMap(tile => parentTile(tile) ?? [])
-      const distinct = new Map(parents.map(tile => [tileKey(tile), tile]))
-      tiles = await this.holdStored([...distinct.values()], signal)
+  /** Covers a request's part of the view with the sharpest other level that the device holds. */
+  private async holdStandIns({ keys, abort: { signal } }: Request): Promise<void> {
+    const { size } = this.page
+    const gaps = [...this.wanted].flatMap(([key, tile]) =>
+      keys.has(key) && !this.held.has(key) ? tile : []
+    )
+    if (!gaps[0] || !this.view) return
+    const area = commonPart(this.view, around(gaps.map(tile => tileRect(size, tile))))
+    const wantedLevel = gaps[0].level
+    for (let level = wantedLevel + LEVEL_STEP; level > PREVIEW_LEVEL; level -= LEVEL_STEP) {
+      if (level === wantedLevel) continue
+      const tiles = tilesCovering(size, level, area)
+      const absent = await this.holdStored(tiles, signal).catch(() => [])
+      if (absent.length === 0 || signal.aborted) return
     }
   }
 
