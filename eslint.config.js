@@ -5,7 +5,7 @@ import globals from "globals"
 import tseslint from "typescript-eslint"
 
 const tests = ["**/*.test.{ts,tsx}", "**/*.spec.ts", "**/testing/**"]
-const react = ["react", "react/*", "react-native*", "expo*"]
+const react = ["react", "react/*", "react-native*", "expo", "expo-*", "expo/*"]
 
 /** Imports point one way: app → client → notebook ← api. */
 const forbid = (folder, group) => ({
