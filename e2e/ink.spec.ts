@@ -160,7 +160,7 @@ test("@ink the lasso shows the writer, moves, recolours and pastes into another 
   await expect(bar).toContainText(/Worker · Today \d+:\d\d/)
   await hand.write(line([0, -100], [100, 50]))
   await button(office, "Colour").click()
-  await office.getByRole("radio", { name: "Red" }).click()
+  await office.getByRole("radio", { name: "Red", exact: true }).click()
   await expectInkAt(site, [150, 50], redInk)
   await expectMarks(site, 1)
 

@@ -3,13 +3,14 @@ import { transformBox } from "@sitenote/notebook/geometry/box"
 import { multiply, scaling } from "@sitenote/notebook/geometry/matrix"
 import { MAX_TEXT_LENGTH } from "@sitenote/notebook/items/text"
 import { useEffect, useRef, useState, type ReactElement } from "react"
-import { AppState, TextInput, View } from "react-native"
+import { TextInput, View } from "react-native"
 import { useKeyboardState } from "react-native-keyboard-controller"
 import { useStore } from "zustand"
 
 import { placedBy } from "@/lib/canvas/placement"
 import { PAGE_FONT } from "@/lib/theme/fonts"
 import { BOTTOM_ROOM, shiftInto, TOP_ROOM } from "@/lib/tools/paper"
+import { saveOnLeaving } from "@/lib/tools/save-on-leaving"
 import { useT } from "@/lib/tools/strings"
 import type { Draft } from "@/lib/tools/typing"
 import { useStage } from "@/lib/tools/use-stage"
@@ -33,10 +34,7 @@ function Input({ draft }: { draft: Draft }): ReactElement {
 
   useEffect(() => input.current?.focus(), [color, fontSize])
 
-  useEffect(() => {
-    const saving = AppState.addEventListener("change", state => state === "active" || typing.save())
-    return () => saving.remove()
-  }, [typing])
+  useEffect(() => saveOnLeaving(typing), [typing])
 
   // The last lines, where one mostly types, stay above the keyboard.
   useEffect(() => {
@@ -67,7 +65,7 @@ function Input({ draft }: { draft: Draft }): ReactElement {
           const composing = "isComposing" in nativeEvent && nativeEvent.isComposing
           if (nativeEvent.key === "Escape" && !composing) typing.finish()
         }}
-        className="p-0 web:overflow-hidden"
+        className="p-0 web:resize-none web:overflow-hidden"
         style={{
           width: maxWidth * ratio,
           height: height * ratio,

@@ -5,13 +5,16 @@ import { multiply } from "@sitenote/notebook/geometry/matrix"
 import type { NoteEvent } from "@sitenote/notebook/model/events"
 import { SHEET_SIZES } from "@sitenote/notebook/model/page"
 import { syncAll } from "@sitenote/notebook/testing/site"
-import { describe, expect, it, vi } from "vitest"
+import { afterEach, beforeEach, describe, expect, it, vi } from "vitest"
 
 import { eraser } from "./eraser"
 import { Desk, type Spot } from "./testing/desk"
 import { text } from "./text"
+import { SAVE_AFTER_MS } from "./typing"
 
 vi.mock("@/lib/ui/toast", () => ({ toast: { info: vi.fn(), error: vi.fn() } }))
+beforeEach(() => void vi.useFakeTimers())
+afterEach(() => vi.clearAllTimers())
 
 const textsOf = ({ items }: Desk) => items.flatMap(item => (item.kind === "text" ? item.text : []))
 
@@ -38,9 +41,9 @@ describe("@ink typed text", () => {
     expect(desk.stage.typing.state.getState()).toBeNull()
   })
 
-  it("is saved once when the app goes to the background and typing goes on", () => {
+  it("is saved in a pause, and stays one text when typing goes on", () => {
     const desk = type(new Desk(), "配筋")
-    desk.stage.typing.save()
+    vi.advanceTimersByTime(SAVE_AFTER_MS)
     expect(textsOf(desk)).toEqual(["配筋"])
     desk.stage.typing.change({ text: "配筋検査" })
     desk.stage.typing.finish()

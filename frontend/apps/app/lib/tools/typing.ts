@@ -24,6 +24,9 @@ const SCREEN_MARGIN = 16
 /** Text begun at the right edge starts further left, so that a line holds a few words. */
 const LEAST_EMS = 8
 
+/** A pause this long saves what has been typed, for colleagues to read and against a crash. */
+export const SAVE_AFTER_MS = 3000
+
 type TextItem = ItemOf<"text">
 type Editable = Pick<TextItem, "text" | "color" | "fontSize">
 
@@ -38,6 +41,7 @@ export interface Draft extends Target, Editable, Pick<TextItem, "maxWidth" | "tr
 export class Typing {
   readonly state = createStore<Draft | null>(() => null)
   private sessions = 0
+  private saveTimer: ReturnType<typeof setTimeout> | undefined
 
   constructor(private readonly stage: Stage) {}
 
@@ -70,10 +74,18 @@ export class Typing {
 
   change(change: Partial<Editable>): void {
     this.state.setState(draft => draft && { ...draft, ...change }, true)
+    clearTimeout(this.saveTimer)
+    this.saveTimer = setTimeout(() => this.save(), SAVE_AFTER_MS)
+  }
+
+  get isUnsaved(): boolean {
+    const draft = this.state.getState()
+    return draft !== null && this.eventsFor(draft).length > 0
   }
 
   /** Writes what has been typed so far, and goes on. False if the note refused it. */
   save(): boolean {
+    clearTimeout(this.saveTimer)
     const draft = this.state.getState()
     const events = draft ? this.eventsFor(draft) : []
     if (!draft || events.length === 0) return true
