@@ -20,7 +20,6 @@ const onPlatform = platform => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
   testMatch: ["<rootDir>/**/*.test.tsx"],
-  resolver: "react-native-worklets/jest/resolver",
   setupFiles: ["react-native-gesture-handler/jestSetup"],
   setupFilesAfterEnv: ["<rootDir>/testing/native-modules.tsx"],
   moduleNameMapper: { "\\.css$": "<rootDir>/testing/stylesheet.ts", "^@/(.*)$": "<rootDir>/$1" },
