@@ -1,6 +1,7 @@
 import type { ListedNote } from "@sitenote/client/sync-client"
 import type { Folder } from "@sitenote/notebook/account/folder"
 import { useQuery, useQueryClient, type UseQueryResult } from "@tanstack/react-query"
+import { useIsFocused } from "expo-router"
 
 import { useClient } from "@/lib/sync/hooks"
 
@@ -8,7 +9,13 @@ const keyOf = (folderId: string) => ["lists", "notes", folderId]
 
 export function useNotes(folderId: string): UseQueryResult<ListedNote[]> {
   const client = useClient()
-  return useQuery({ queryKey: keyOf(folderId), queryFn: () => client.listNotes(folderId) })
+  // Every colleague's writing reorders the list, which is not worth following under the editor.
+  const subscribed = useIsFocused()
+  return useQuery({
+    queryKey: keyOf(folderId),
+    queryFn: () => client.listNotes(folderId),
+    subscribed,
+  })
 }
 
 interface NoteChanges {

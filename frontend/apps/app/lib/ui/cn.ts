@@ -1,7 +1,10 @@
 import { clsx, type ClassValue } from "clsx"
-import { twMerge } from "tailwind-merge"
+import { extendTailwindMerge } from "tailwind-merge"
+
+// Sizes such as text-[15px] bring no line height, so they must not cancel an earlier one.
+const merge = extendTailwindMerge({ override: { conflictingClassGroups: { "font-size": [] } } })
 
 /** Joins class names; of two that set the same property, the later wins. */
 export function cn(...classes: ClassValue[]): string {
-  return twMerge(clsx(classes))
+  return merge(clsx(classes))
 }
