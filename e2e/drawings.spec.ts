@@ -167,9 +167,7 @@ test("a kept note is sharp offline without having been opened, and prints @drawi
   await (await handOn(page)).pinch([0, 0], 8)
   await expect.poll(async () => (await marksIn(page, [-60, -30], [60, 30])).length).toBe(3)
 
-  await button(page, /^(Note menu|More)/)
-    .last()
-    .click()
+  await button(page, "Note menu").last().click()
   await button(page, "Export").click()
   await expect(page.getByText("Offline: the PDF is made on this device")).toBeVisible()
   await button(page, "Print").click()

@@ -53,7 +53,10 @@ export function EditorFrame(): ReactElement {
               <PageButton open={pagesOpen} onPress={togglePages} />
               <ActiveLayerButton open={layersOpen} onPress={toggleLayers} />
             </View>
-            <Transfers className="absolute right-2 top-14 w-80 max-w-[90%] rounded-lg border-x border-t border-border" />
+            <Transfers
+              noteId={note.id}
+              className="absolute right-2 top-14 w-80 max-w-[90%] rounded-lg border-x border-t border-border"
+            />
           </View>
           {layersOpen && (wide ? <LayerDock /> : <LayerSheet onClose={toggleLayers} />)}
         </View>

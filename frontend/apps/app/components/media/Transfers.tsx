@@ -13,16 +13,25 @@ import { UploadRow } from "./UploadRow"
 
 const MOST_UPLOAD_ROWS = 2
 
+interface TransfersProps {
+  /** Leaves out the imports that are meant for somewhere else. */
+  noteId?: string
+  className?: string
+}
+
 /** The imports and uploads that are not done yet, each with its state. Empty when there are none. */
-export function Transfers({ className }: { className?: string }): ReactElement | null {
+export function Transfers({ noteId, className }: TransfersProps): ReactElement | null {
   const t = useT()
   const { imports, uploads } = useMediaLibrary()
-  const jobs = Object.values(useStore(imports.state)).sort((a, b) => a.addedAt - b.addedAt)
+  const all = Object.values(useStore(imports.state)).sort((a, b) => a.addedAt - b.addedAt)
+  const jobs = all.filter(
+    ({ target }) => !noteId || ("noteId" in target && target.noteId === noteId)
+  )
   const uploadIds = useStore(uploads.state, useShallow(Object.keys))
-  const others = uploadIds.filter(id => !jobs.some(job => job.mediaId === id))
+  const others = uploadIds.filter(id => !all.some(job => job.mediaId === id))
   if (jobs.length + others.length === 0) return null
   return (
-    <ScrollView className={cn("max-h-44 grow-0", className)} testID="transfers">
+    <ScrollView className={cn("max-h-44", className)} style={{ flexGrow: 0 }} testID="transfers">
       {jobs.map(job => (
         <ImportRow key={job.id} job={job} />
       ))}

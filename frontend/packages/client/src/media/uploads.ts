@@ -93,7 +93,9 @@ export class Uploads {
     const abort = new AbortController()
     this.running.set(id, abort)
     this.records.show(id, { uploadState: "local", refused: false, failure: undefined })
-    void this.keepTrying(id, abort.signal).finally(() => this.running.delete(id))
+    void this.keepTrying(id, abort.signal).finally(() => {
+      if (this.running.get(id) === abort) this.running.delete(id)
+    })
   }
 
   /** Stops the upload and deletes the device's copy. */
@@ -165,9 +167,13 @@ export class Uploads {
       const chunk = await files.read(...place, offset, Math.min(CHUNK_BYTES, sizeBytes - offset))
       media = await server.sendChunk(id, offset, chunk, signal)
     }
-    await this.sent.save(id, { ...upload, sha256 })
+    // The server has the file, so a device too full for this bookkeeping loses nothing.
+    await Promise.allSettled([
+      this.sent.save(id, { ...upload, sha256 }),
+      shelf.add(originalFolder(id), sizeBytes),
+    ])
+    this.running.delete(id)
     await this.records.remove(id)
     patience.wake(id)
-    await shelf.add(originalFolder(id), sizeBytes)
   }
 }
