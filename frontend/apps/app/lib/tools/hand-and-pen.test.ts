@@ -88,6 +88,15 @@ describe("@ink drawing with a finger", () => {
     expect(desk.viewport.view).toMatchObject({ x: -40, y: -100 })
   })
 
+  it("leaves no dot from the tap that closes a tool's options", () => {
+    const { stage, hand, device } = new Desk()
+    stage.state.setState({ optionsOpen: true })
+    hand.swipe([[100, 100]])
+    expect([device.items(), stage.state.getState().optionsOpen]).toEqual([[], false])
+    hand.swipe([[100, 100]])
+    expect(device.items()).toHaveLength(1)
+  })
+
   it("stays on with a pen once the user has chosen it", () => {
     const desk = new Desk({ drawsWithFinger: true, fingerChosen: true })
     desk.hand.write([[50, 50]])

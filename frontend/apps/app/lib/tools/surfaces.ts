@@ -1,11 +1,11 @@
 import type { Viewport } from "@/lib/canvas/viewport"
 import { type Drag, PointerArbiter } from "@/lib/input/arbiter"
-import type { Contact, Sample } from "@/lib/input/pointer"
+import { type Contact, distance, type Sample } from "@/lib/input/pointer"
 
 import { eraser } from "./eraser"
 import { isInside, isOnPaper } from "./paper"
 import type { Stage } from "./stage"
-import type { Gesture, Tool, ToolPoint } from "./tool"
+import { type Gesture, TAP_SLOP, type Tool, type ToolPoint } from "./tool"
 import { ViewportMover } from "./view-mover"
 
 /** Connects one input surface to the tools and to the viewport that it lies over. */
@@ -35,6 +35,19 @@ function drive(stage: Stage, viewport: Viewport, begin: () => Gesture | null): D
   }
 }
 
+/** A tap that only puts the options away must not leave a dot. */
+function unlessTapped(drag: Drag, start: Sample): Drag {
+  let moved = false
+  return {
+    cancel: drag.cancel,
+    move(samples) {
+      moved ||= samples.some(sample => distance(sample, start) > TAP_SLOP)
+      drag.move(samples)
+    },
+    end: () => (moved ? drag.end() : drag.cancel()),
+  }
+}
+
 const toolFor = (stage: Stage, { demands }: Contact): Tool =>
   demands === "erase" ? eraser : stage.state.getState().tool
 
@@ -61,12 +74,14 @@ export function pageSurface(stage: Stage): Surface {
     begin(contact) {
       const at = toolPoint(viewport, contact)
       const tool = toolFor(stage, contact)
+      const dismisses = state.getState().optionsOpen && contact.kind !== "pen"
       view.halt()
-      return drive(stage, viewport, () => {
+      const drag = drive(stage, viewport, () => {
         if (isOnBox(at) && !tool.takesFinger?.(stage, at)) return strip.dragging(at)
         if (!tool.types) typing.finish()
         return tool.begin(stage, at)
       })
+      return drag && dismisses ? unlessTapped(drag, contact) : drag
     },
     tap(sample) {
       const at = toolPoint(viewport, sample)
