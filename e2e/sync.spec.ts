@@ -143,7 +143,7 @@ test("ink on a note deleted meanwhile is kept, and can be copied to a personal n
   await page.context().setOffline(false)
 
   await expect(page.getByText(/A change to “Withdrawn” was not accepted/)).toBeVisible()
-  await expect(page.getByText("Note removed")).toBeVisible()
+  await expect(page.getByText("Note removed", { exact: true })).toBeVisible()
   await page.goto("/app/")
   await button(page, "Review").click()
   await button(page, "Copy to a personal note").click()
