@@ -66,7 +66,8 @@ test("an expired sign-in keeps the outbox until the next one @sync", async ({
   server,
   openApp,
 }) => {
-  const page = await openApp(null)
+  const page = await openApp(null, { serviceWorkers: "allow" })
+  await page.waitForFunction(() => navigator.serviceWorker.controller)
   await signInAs(page, "standard")
   await expect(page.getByText(NO_NOTES)).toBeVisible()
   await page.context().setOffline(true)

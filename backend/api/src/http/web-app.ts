@@ -18,8 +18,10 @@ export function webAppHandler(webDir: string): RequestListener {
     setHeaders(response, path) {
       const caching = HASHED.test(path) ? "public, max-age=31536000, immutable" : "no-cache"
       response.setHeader("cache-control", caching)
-      // Plain same-origin would cut the app off from its sign-in popup.
-      response.setHeader("cross-origin-opener-policy", "same-origin-allow-popups")
+      // Plain same-origin would cut the app off from its sign-in popup, and so would any policy on
+      // the page that the popup comes back to.
+      const opener = path === "/sign-in" ? "unsafe-none" : "same-origin-allow-popups"
+      response.setHeader("cross-origin-opener-policy", opener)
       response.setHeader("content-security-policy", "frame-ancestors 'self'; object-src 'none'")
       response.setHeader("referrer-policy", "no-referrer")
     },

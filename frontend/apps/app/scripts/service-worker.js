@@ -14,6 +14,8 @@ generateSW({
   dontCacheBustURLsMatching: /[.-][0-9a-f]{32}[.@]/,
   maximumFileSizeToCacheInBytes: 32 * 1024 * 1024,
   navigateFallback: "index.html",
+  // The cached page carries an opener policy, which would cut the sign-in popup off from the app.
+  navigateFallbackDenylist: [/^\/app\/sign-in/],
   runtimeCaching: [
     {
       urlPattern: /\/app\/assets\/.+\.ttf$/,
