@@ -19,6 +19,7 @@ defineErrors({
     internal: "The server ran into a problem. Please try again.",
     http_error: "The server answered with status {{status}}. Please try again.",
     read_only: "This device has been offline for too long. Reconnect to make changes.",
+    note_removed: "The note has been deleted.",
     not_found: "This no longer exists, or is not shared with you.",
   },
   ja: {
@@ -30,6 +31,7 @@ defineErrors({
     internal: "サーバーで問題が発生しました。もう一度お試しください。",
     http_error: "サーバーがステータス {{status}} を返しました。もう一度お試しください。",
     read_only: "オフラインで使える期間を過ぎました。変更するには再接続してください。",
+    note_removed: "ノートは削除されています。",
     not_found: "削除されたか、共有されていません。",
   },
 })
