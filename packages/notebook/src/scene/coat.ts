@@ -1,17 +1,24 @@
 import { isHighlighter } from "../draw/strata"
-import type { Box } from "../geometry/box"
-import type { Lens } from "./lens"
+import { type Box, grow, overlaps } from "../geometry/box"
+import { type Lens, PIXEL } from "./lens"
 import type { Entry } from "./page-scene"
 import { mergeKeyOf, Run } from "./run"
 
 /** Overlap between strokes of different styles is judged on a grid of this many cells a side. */
 const CELLS = 48
 
+/** A new stroke further than this from the last gets its own path, so that less is painted again. */
+const NEARBY = 32 * PIXEL
+/** After this many such paths, the coat is packed again. */
+const MOST_STRAYS = 64
+
 /** One stratum of one layer within one tile, as runs. An edit redoes only the run it touches. */
 export class Coat {
   private readonly highlights: Run[] = []
   private readonly writing: Run[] = []
   private topZ = -Infinity
+  private strays = 0
+  private lastAppended: Entry | undefined
 
   constructor(
     readonly range: { fromZ: number; toZ: number },
@@ -34,11 +41,18 @@ export class Coat {
     return z >= this.range.fromZ && z < this.range.toZ
   }
 
-  /** False if the entry does not belong on top, so that the coat must be made anew. */
+  /** False if the coat must be made anew, as when the entry does not belong on top. */
   append(entry: Entry): boolean {
     if (entry.item.z <= this.topZ) return false
-    this.stack(entry, mergeKeyOf(entry.item, this.lens))
-    return true
+    const mergeKey = mergeKeyOf(entry.item, this.lens)
+    const last = this.lastAppended
+    this.lastAppended = entry
+    if (mergeKey !== null && !(last && overlaps(grow(last, NEARBY / this.lens.scale), entry))) {
+      this.writing.push(new Run(mergeKey))
+      this.strays++
+    }
+    this.stack(entry, mergeKey)
+    return this.strays <= MOST_STRAYS
   }
 
   /** With a `successor`, which must look alike and lie in the same place, that takes its spot. */

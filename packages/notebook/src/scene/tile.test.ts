@@ -66,6 +66,14 @@ describe("@ink a tile", () => {
     }
   })
 
+  it("keeps its paths few, however scattered the writing", () => {
+    const { paths, put } = tileOver([])
+    for (const stroke of crowd(300)) {
+      put(stroke)
+      expect(paths().length).toBeLessThan(75)
+    }
+  })
+
   it("is not told of a stroke that misses it", () => {
     const { tile, put } = tileOver(crowd(10))
     let told = 0

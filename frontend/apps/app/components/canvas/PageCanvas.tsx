@@ -13,7 +13,7 @@ import type { WetInk } from "@/lib/canvas/wet-ink"
 
 import { LiftedItems } from "./LiftedItems"
 import { PageItems, type PictureComponent } from "./PageItems"
-import { SheetSpace } from "./SheetSpace"
+import { PaperSpace } from "./SheetSpace"
 import { type Colleagues, ColleaguesWetStrokes, MyWetStroke } from "./WetStrokes"
 
 export interface PageCanvasProps {
@@ -65,9 +65,9 @@ export function PageCanvas({
       style={{ pointerEvents: "none" }}
       onLayout={({ nativeEvent: { layout } }) => viewport.setSize(layout.width, layout.height)}
     >
-      <SheetSpace page={page} motion={motion} isPaper>
+      <PaperSpace page={page} motion={motion}>
         {look.background && background}
-      </SheetSpace>
+      </PaperSpace>
       {stack && <PageItems stack={stack} appearance={appearance} {...sheet} />}
       {preview && <LiftedItems preview={preview} viewport={viewport} look={look} {...sheet} />}
       {scene && note && (
