@@ -109,7 +109,7 @@ CREATE TABLE "page_packs" (
 	"position" integer NOT NULL,
 	"seq" integer NOT NULL,
 	"next_z" integer NOT NULL,
-	"body" text NOT NULL,
+	"body" text storage external NOT NULL,
 	CONSTRAINT "page_packs_note_id_page_id_log_position_pk" PRIMARY KEY("note_id","page_id","log","position")
 );
 --> statement-breakpoint

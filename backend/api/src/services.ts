@@ -61,8 +61,8 @@ export function createServices(settings: Settings, databaseUrl: string): Service
   lifecycle.onShutdown(() => jobs.stop())
 
   const metrics = new Registry()
-  const core = { db, sql, bus, logger, lifecycle, metrics }
-  const log = new NoteLog(core)
+  const core = { db, bus, logger, lifecycle, metrics }
+  const log = new NoteLog(core, databaseUrl)
   const hub = new Hub(core, log)
 
   return {

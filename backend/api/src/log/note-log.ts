@@ -21,7 +21,7 @@ declare module "../bus" {
   }
 }
 
-export type Core = Pick<Services, "db" | "sql" | "bus" | "logger" | "lifecycle" | "metrics">
+export type Core = Pick<Services, "db" | "bus" | "logger" | "lifecycle" | "metrics">
 
 /** A node can die between its commit and its message, so the others also look for themselves. */
 const SWEEP_MS = 2000
@@ -48,11 +48,14 @@ export class NoteLog extends EventEmitter<LogEvents> implements RoomHost {
   private timer?: NodeJS.Timeout
   private sweeping?: Promise<void>
 
-  constructor(private readonly core: Core) {
+  constructor(
+    private readonly core: Core,
+    databaseUrl: string
+  ) {
     super()
     const { db, bus, lifecycle, metrics } = core
     this.db = db
-    this.committer = new Committer(core.sql)
+    this.committer = new Committer(databaseUrl, core.logger)
     this.nodes = new Nodes(bus)
     this.upkeep = new Upkeep(core, noteId => this.room(noteId))
 
@@ -82,7 +85,7 @@ export class NoteLog extends EventEmitter<LogEvents> implements RoomHost {
     lifecycle.onShutdown(async () => {
       clearInterval(this.timer)
       await Promise.all([this.sweeping, this.drained()])
-      await this.upkeep.stop()
+      await Promise.all([this.upkeep.stop(), this.committer.stop()])
       this.nodes.stop()
     })
   }

@@ -22,6 +22,9 @@ export const logColumnOf = (log: string): string => (log === SHARED_LOG ? SHARED
 /** Compared byte by byte, which makes its index several times cheaper to write. */
 const plainText = customType<{ data: string }>({ dataType: () => 'text collate "C"' })
 
+/** Ink hardly compresses, and trying would double the cost of writing and reading a pack. */
+const uncompressedText = customType<{ data: string }>({ dataType: () => "text storage external" })
+
 const ofNote = () =>
   uuid()
     .notNull()
@@ -71,7 +74,7 @@ export const pagePacks = pgTable(
     position: integer().notNull(),
     seq: integer().notNull(),
     nextZ: integer().notNull(),
-    body: text().notNull(),
+    body: uncompressedText().notNull(),
   },
   table => [primaryKey({ columns: [table.noteId, table.pageId, table.log, table.position] })]
 )

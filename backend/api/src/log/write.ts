@@ -20,31 +20,53 @@ export interface Write {
   touches: boolean
 }
 
-/** A column of values as one parameter. None holds a line break, and joining beats escaping. */
-const column = (values: (string | number | boolean)[]): SQL =>
-  sql`string_to_array(${values.join("\n")}, chr(10), '-')`
+// A column of values travels as one text, a value to a line. None holds a line break, and joining
+// is far cheaper than escaping JSON for an array literal.
+const lines = (values: (string | number | boolean)[]): string => values.join("\n")
+const split = (text: string | undefined): SQL => sql`string_to_array(${text}, chr(10))`
+const column = (values: string[]): SQL => split(lines(values))
+
+/** The parameters of `appendStatement`, in the order in which it uses them. */
+export function appendParameters(writes: readonly Write[]): string[] {
+  const ofEntries = (pick: (entry: Entry, write: Write) => string | number): string => {
+    const values: (string | number)[] = []
+    for (const write of writes) for (const entry of write.entries) values.push(pick(entry, write))
+    return lines(values)
+  }
+  return [
+    lines(writes.map(write => write.noteId)),
+    lines(writes.map(write => write.epoch)),
+    lines(writes.map(write => write.revision)),
+    lines(writes.map(write => JSON.stringify(Object.fromEntries(write.outline.seqs)))),
+    lines(writes.map(write => write.touches)),
+    ofEntries((_, write) => write.noteId),
+    ofEntries(({ log }) => logColumnOf(log)),
+    ofEntries(({ event }) => ("pageId" in event ? event.pageId : "-")),
+    ofEntries(({ event }) => event.seq),
+    ofEntries(({ event }) => event.id),
+    ofEntries(({ body }) => body),
+  ]
+}
 
 /**
  * One statement that appends to many notes and yields the ids of those that took it: a note whose
  * revision has moved takes nothing. Rows are locked in order, so that two nodes cannot deadlock.
  */
-export function appendStatement(writes: readonly Write[]): SQL {
-  const entries = writes.flatMap(write => write.entries)
+export function appendStatement(parameters: string[]): SQL {
+  const [ids, epochs, revisions, heads, touches, noteIds, logs, pageIds, seqs, eventIds, bodies] =
+    parameters.map(split)
   return sql`
     with wanted as (
       select * from unnest(
-        ${column(writes.map(write => write.noteId))}::uuid[],
-        ${column(writes.map(write => write.epoch))}::uuid[],
-        ${column(writes.map(write => write.revision))}::bigint[],
-        ${column(writes.map(write => JSON.stringify(Object.fromEntries(write.outline.seqs))))}::jsonb[],
-        ${column(writes.map(write => write.touches))}::boolean[]
+        ${ids}::uuid[], ${epochs}::uuid[], ${revisions}::bigint[], ${heads}::jsonb[],
+        ${touches}::boolean[]
       ) as w(id, epoch, revision, seqs, touches)
     ), held as (
       select w.* from (select * from wanted order by id) w, lateral (
         select from ${notes} n
         where n.id = w.id and n.revision = w.revision for no key update
       ) locked
-      where w.epoch = (select epoch from ${logEpoch})
+      where w.epoch = (select epoch from ${logEpoch} where "only")
     ), advanced as (
       update ${notes} n
       set revision = h.revision + 1, seqs = h.seqs,
@@ -53,12 +75,8 @@ export function appendStatement(writes: readonly Write[]): SQL {
     ), appended as (
       insert into ${noteEvents} (note_id, log, page_id, seq, id, body)
       select * from unnest(
-        ${column(writes.flatMap(write => write.entries.map(() => write.noteId)))}::uuid[],
-        ${column(entries.map(({ log }) => logColumnOf(log)))}::uuid[],
-        ${column(entries.map(({ event }) => ("pageId" in event ? event.pageId : "-")))}::uuid[],
-        ${column(entries.map(({ event }) => event.seq))}::integer[],
-        string_to_array(${entries.map(({ event }) => event.id).join("\n")}, chr(10)),
-        ${column(entries.map(({ body }) => body))}
+        ${noteIds}::uuid[], ${logs}::uuid[], array_replace(${pageIds}, '-', null)::uuid[],
+        ${seqs}::integer[], ${eventIds}, ${bodies}
       ) as e(note_id)
       where e.note_id in (select id from held)
     )
@@ -78,7 +96,7 @@ export async function writeInTransaction(
   authorOf: (id: string) => Reader
 ): Promise<void> {
   const { noteId, entries, outline } = write
-  const taken = (await tx.execute(appendStatement([write]))).length
+  const taken = (await tx.execute(appendStatement(appendParameters([write])))).length
   if (taken === 0) throw new Error("The database was restored while this node was running")
 
   if (entries.some(changesPages)) {

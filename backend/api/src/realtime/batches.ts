@@ -15,22 +15,25 @@ import type { NoteLog } from "../log/note-log"
 import { EPOCH_CHANGED, gone } from "../log/refusals"
 import type { Reader } from "../media/access"
 
-/** Only the ids are required of a frame: one malformed batch must not block those behind it. */
-export const batchListSchema = z
-  .array(z.looseObject({ id: eventIdSchema }))
-  .max(MAX_BATCHES_AT_ONCE)
-
 export type CheckedBatch = OutgoingBatch | Rejection
 
+/** Every stroke passes through these two, so zod turns them into plain code. */
+const compiledList = z.compile(z.array(z.object({ id: eventIdSchema })).max(MAX_BATCHES_AT_ONCE))
+const compiledBatch = z.compile(outgoingBatchSchema)
+
+/** Only the ids are required of a frame: one malformed batch must not block those behind it. */
+export const isBatchList = (raw: unknown): raw is { id: string }[] =>
+  compiledList.safeParse(raw).success
+
 export function checkBatch(raw: { id: string }): CheckedBatch {
-  const parsed = outgoingBatchSchema.safeParse(raw)
+  const parsed = compiledBatch.safeParse(raw)
   return parsed.success
     ? parsed.data
     : { id: raw.id, code: "invalid_request", message: asRefusal(parsed.error)!.message }
 }
 
 export const noteIdsOf = (batches: readonly CheckedBatch[]): string[] =>
-  batches.flatMap(batch => ("noteId" in batch ? batch.noteId : []))
+  batches.filter(batch => "noteId" in batch).map(batch => batch.noteId)
 
 export interface Sender {
   author: Reader

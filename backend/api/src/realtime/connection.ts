@@ -13,7 +13,7 @@ import type { Writer } from "@sitenote/notebook/state/admit"
 import { type Actor, authenticate } from "../auth/sessions"
 import { ApiError, asRefusal, invalid } from "../http/errors"
 import { accessToNotes } from "../notes/access"
-import { batchListSchema, checkBatch, type CheckedBatch, noteIdsOf, submitBatch } from "./batches"
+import { checkBatch, type CheckedBatch, isBatchList, noteIdsOf, submitBatch } from "./batches"
 import { resetFor } from "./catch-up"
 import { Follower } from "./follower"
 import type { Hub } from "./hub"
@@ -142,10 +142,9 @@ export class Connection {
     if (!frame) return this.close(CloseCode.badFrame, "A frame is a JSON object with a type")
     this.intake.spend(Object.hasOwn(COSTS, frame.type) ? COSTS[frame.type]! : OTHER_COST)
     if (frame.type === "stroke.append") {
-      const listed = batchListSchema.safeParse(frame.batches)
-      if (!listed.success)
+      if (!isBatchList(frame.batches))
         return this.close(CloseCode.badFrame, "Too many batches, or one without an id")
-      return this.append(listed.data.map(checkBatch), release)
+      return this.append(frame.batches.map(checkBatch), release)
     }
 
     release()

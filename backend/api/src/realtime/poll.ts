@@ -1,6 +1,7 @@
 import { presenceSchema } from "@sitenote/notebook/model/presence"
-import { idSchema } from "@sitenote/notebook/model/values"
+import { eventIdSchema, idSchema } from "@sitenote/notebook/model/values"
 import {
+  MAX_BATCHES_AT_ONCE,
   MAX_SUBSCRIPTIONS,
   type ServerFrame,
   subscriptionSchema,
@@ -12,7 +13,7 @@ import type { Actor } from "../auth/sessions"
 import { ApiError } from "../http/errors"
 import { accessToNotes } from "../notes/access"
 import type { Services } from "../services"
-import { batchListSchema, checkBatch, noteIdsOf, submitBatch } from "./batches"
+import { checkBatch, noteIdsOf, submitBatch } from "./batches"
 import { missedFrames, resetFor } from "./catch-up"
 
 const MAX_REPLY_CHARACTERS = 4 * 2 ** 20
@@ -20,7 +21,10 @@ const PRESENCE_MS = 10_000
 const PEER_NAMESPACE = "0b7c1d52-6a0e-4c0b-8f43-6f1f0d9a7e31"
 
 export const syncRequestSchema = z.object({
-  batches: batchListSchema.optional(),
+  batches: z
+    .array(z.looseObject({ id: eventIdSchema }))
+    .max(MAX_BATCHES_AT_ONCE)
+    .optional(),
   notes: z
     .array(subscriptionSchema.extend({ presence: presenceSchema.nullable().optional() }))
     .max(MAX_SUBSCRIPTIONS)

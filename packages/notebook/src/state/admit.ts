@@ -181,7 +181,8 @@ class Admission {
         ? event.private
         : "layerId" in event && outline.layers.get(event.layerId)!.ownerId !== null
     const seq = (outline.seqs.get(isPrivate ? writer.id : SHARED_LOG) ?? 0) + 1
-    const logged: LoggedEvent = { ...event, seq, authorId: writer.id, at: this.at }
+    // Not a spread: adding properties after one is several times slower, and every stroke comes by.
+    const logged: LoggedEvent = Object.assign({}, event, { seq, authorId: writer.id, at: this.at })
     if (isPrivate) logged.private = true
     if (detour) logged.detour = detour
     applyToOutline(outline, logged, this.journal)
