@@ -12,7 +12,7 @@ import type { Box } from "@sitenote/notebook/geometry/box"
 import type { Matrix } from "@sitenote/notebook/geometry/matrix"
 import { Image } from "expo-image"
 import { memo, type ReactElement } from "react"
-import { View } from "react-native"
+import { Platform, View } from "react-native"
 
 import { placedBy } from "@/lib/canvas/placement"
 import { useT } from "@/lib/drawings/strings"
@@ -39,6 +39,9 @@ interface PieceProps extends SourceRect {
   onAppear: (key?: string) => void
 }
 
+/** A browser paints a loaded image in the next frame, which is when it would report `onDisplay`. */
+const APPEARED = Platform.OS === "web" ? "onLoad" : "onDisplay"
+
 /** Laid out at its own size in pixels and then scaled, so layout's rounding cannot shift it. */
 const Piece = memo(function Piece(props: PieceProps): ReactElement {
   const { uri, x, y, width, height, pixelWidth, pixelHeight, tileKey, onAppear } = props
@@ -54,7 +57,7 @@ const Piece = memo(function Piece(props: PieceProps): ReactElement {
         loading="eager"
         draggable={false}
         style={{ width: pixelWidth, height: pixelHeight }}
-        onDisplay={() => onAppear(tileKey)}
+        {...{ [APPEARED]: () => onAppear(tileKey) }}
       />
     </View>
   )

@@ -1,4 +1,5 @@
-import { createHash } from "node:crypto"
+import { sha256 as hashOf } from "@noble/hashes/sha2.js"
+import { bytesToHex } from "@noble/hashes/utils.js"
 import { createApi } from "@sitenote/client/api/api"
 import type { SyncClient } from "@sitenote/client/sync-client"
 import { newId } from "@sitenote/notebook/model/values"
@@ -107,7 +108,7 @@ test("a photo taken offline is kept whole, shown, and shared as a PDF made on th
     heightPt: 841.89,
     background: { type: "image" },
   })
-  const sha256 = createHash("sha256").update(photo).digest("hex")
+  const sha256 = bytesToHex(hashOf(photo))
   await waitFor(() =>
     expect(Object.values(media.uploads.state.getState())).toMatchObject([{ sha256 }])
   )
@@ -121,7 +122,7 @@ test("a photo taken offline is kept whole, shown, and shared as a PDF made on th
   expect(jest.mocked(shareAsync).mock.calls[0]![0]).toBe("file:///cache/outgoing/基礎_配筋.pdf")
   const { html } = jest.mocked(printToFileAsync).mock.calls[0]![0]!
   expect(html!.match(/<section/g)).toHaveLength(2)
-  expect(html).toContain(Buffer.from(photo).toString("base64"))
+  expect(html).toContain(btoa(String.fromCharCode(...photo)))
 })
 
 test("a denied camera leads to the device's settings", async () => {

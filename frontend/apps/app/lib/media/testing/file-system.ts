@@ -26,7 +26,7 @@ export class File extends Entry {
     return this.content.length
   }
   bytes = async () => this.content
-  base64 = async () => Buffer.from(this.content).toString("base64")
+  base64 = async () => btoa(String.fromCharCode(...this.content))
   write = (bytes: Uint8Array) => void disk.set(this.uri, new Uint8Array(bytes))
   delete = () => void disk.delete(this.uri)
   copy(to: File): void {
