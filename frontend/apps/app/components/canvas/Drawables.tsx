@@ -1,7 +1,7 @@
-import type { Drawable, TextDrawable } from "@sitenote/notebook/draw/drawable"
+import type { Drawable, PathDrawable, TextDrawable } from "@sitenote/notebook/draw/drawable"
 import { restyle } from "@sitenote/notebook/draw/restyle"
 import { IDENTITY, multiply } from "@sitenote/notebook/geometry/matrix"
-import { memo, type ReactElement } from "react"
+import { memo, type ReactElement, type Ref } from "react"
 import { Path, Text } from "react-native-svg"
 
 import { PAGE_FONT, useFontsLoaded } from "@/lib/theme/fonts"
@@ -26,25 +26,29 @@ export const Drawables = memo(function Drawables({
     const drawable = restyle(plain, { opacity, tint })
     if (drawable.type === "picture") return null
     if (drawable.type === "text") return <Line key={index} line={drawable} />
-    return (
-      <Path
-        key={index}
-        d={drawable.d}
-        transform={drawable.transform}
-        fill={drawable.fill ?? "none"}
-        fillOpacity={drawable.opacity}
-        {...(drawable.stroke && {
-          stroke: drawable.stroke,
-          strokeWidth: drawable.strokeWidth,
-          strokeOpacity: drawable.opacity,
-          strokeDasharray: drawable.dash,
-          strokeLinecap: "round",
-          strokeLinejoin: "round",
-        })}
-      />
-    )
+    return <Shape key={index} path={drawable} />
   })
 })
+
+export function Shape({ path, ref }: { path: PathDrawable; ref?: Ref<Path> }): ReactElement {
+  return (
+    <Path
+      ref={ref}
+      d={path.d}
+      transform={path.transform}
+      fill={path.fill ?? "none"}
+      fillOpacity={path.opacity}
+      {...(path.stroke && {
+        stroke: path.stroke,
+        strokeWidth: path.strokeWidth,
+        strokeOpacity: path.opacity,
+        strokeDasharray: path.dash,
+        strokeLinecap: "round",
+        strokeLinejoin: "round",
+      })}
+    />
+  )
+}
 
 function Line({ line }: { line: TextDrawable }): ReactElement {
   const fontsLoaded = useFontsLoaded()

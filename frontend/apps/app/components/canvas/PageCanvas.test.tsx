@@ -84,6 +84,20 @@ describe("@ink the canvas", () => {
     expect(screen.queryByTestId("wet-ink")).toBeNull()
   })
 
+  it("extends my stroke in place, until it outgrows its bitmap", () => {
+    const { wetInk } = showCanvas()
+    const reach = (x: number) =>
+      act(() => wetInk.show({ ...wet, points: [...points, [x, 20, 0.5, 99]] }))
+    act(() => wetInk.show(wet))
+    const { width } = screen.UNSAFE_getByType(Svg).props
+    const changed = jest.spyOn(screen.UNSAFE_getByType(Path).instance, "setNativeProps")
+    reach(110)
+    expect(changed).toHaveBeenCalledWith({ d: expect.stringMatching(/^M/) })
+    expect(screen.UNSAFE_getByType(Svg).props.width).toBe(width)
+    reach(400)
+    expect(screen.UNSAFE_getByType(Svg).props.width).toBeGreaterThan(width)
+  })
+
   it("names a colleague while they write", () => {
     const { note, land } = showCanvas()
     act(() => note.wetStrokes.setState(new Map([["c", wet]]), true))

@@ -1,23 +1,39 @@
 import type { WetStroke } from "@sitenote/client/notes/open-note"
 import type { PageLook } from "@sitenote/notebook/draw/page-look"
-import { type Box, transformBox } from "@sitenote/notebook/geometry/box"
+import { restyle } from "@sitenote/notebook/draw/restyle"
+import { type Box, grow, transformBox } from "@sitenote/notebook/geometry/box"
+import { transformPoint } from "@sitenote/notebook/geometry/matrix"
 import { createLens, PIXEL } from "@sitenote/notebook/scene/lens"
 import type { PageScene } from "@sitenote/notebook/scene/page-scene"
 import { WetTrace } from "@sitenote/notebook/scene/wet-trace"
-import { memo, type ReactElement, useMemo, useState, useSyncExternalStore } from "react"
-import { View } from "react-native"
-import Svg from "react-native-svg"
+import {
+  memo,
+  type ReactElement,
+  type Ref,
+  useImperativeHandle,
+  useMemo,
+  useRef,
+  useState,
+  useSyncExternalStore,
+} from "react"
+import { Platform, View } from "react-native"
+import Svg, { type Path } from "react-native-svg"
 
 import { Text } from "@/components/kit/Text"
 import { placedBy } from "@/lib/canvas/placement"
 import type { Viewport } from "@/lib/canvas/viewport"
 
-import { Drawables } from "./Drawables"
+import { Shape } from "./Drawables"
 import { MOVING, MOVING_ANCHOR } from "./styles"
 
-/** The `<Svg>` grows in steps, since Android makes a new bitmap for each size. */
-const STEP_DP = 48
+/** Space for the stroke to grow into, since Android makes a new bitmap for each size of `<Svg>`. */
+const ROOM_DP = 40
 const LABEL_OFFSET_DP = 10
+
+export interface WetStrokeHandle {
+  /** Shows more of the same stroke without rendering. False if it needs a larger `<Svg>`. */
+  extend(longer: WetStroke): boolean
+}
 
 interface WetStrokeViewProps {
   stroke: WetStroke
@@ -25,6 +41,7 @@ interface WetStrokeViewProps {
   look: PageLook
   viewport: Viewport
   writerName?: string
+  ref?: Ref<WetStrokeHandle>
 }
 
 /** A stroke still being written. It goes in the very render that brings it into the tiles. */
@@ -34,6 +51,7 @@ export const WetStrokeView = memo(function WetStrokeView({
   look,
   viewport,
   writerName,
+  ref,
 }: WetStrokeViewProps): ReactElement | null {
   const hasLanded = useSyncExternalStore(scene.subscribe, () => scene.content.items.has(stroke.id))
   const matrix = useSyncExternalStore(viewport.subscribe, () => viewport.matrix)
@@ -44,17 +62,32 @@ export const WetStrokeView = memo(function WetStrokeView({
 
   const layer = look.layers.find(({ id }) => id === stroke.layerId)
   const traced = layer && !hasLanded ? tracer.trace(stroke, lens) : null
-  if (!layer || !traced) return null
-
   const units = PIXEL * pixelRatio
   const { widthPt, heightPt } = scene.page
   const sheet = transformBox(lens.matrix, { minX: 0, minY: 0, maxX: widthPt, maxY: heightPt })
-  const [left, width] = span(traced.box, [sheet, lens.box], "X", units)
-  const [top, height] = span(traced.box, [sheet, lens.box], "Y", units)
+  const room = traced && grow(traced.box, ROOM_DP * units)
+
+  const path = useRef<Path>(null)
+  useImperativeHandle(ref, () => ({
+    extend(longer) {
+      const next = longer.id === stroke.id ? tracer.trace(longer, lens) : null
+      if (!next || !room || !path.current || !encloses(room, next.box)) return false
+      const { d } = next.drawable
+      // In a browser, react-native-svg takes direct changes under `style`.
+      path.current.setNativeProps(
+        Platform.select<object>({ web: { style: { d } }, default: { d } })
+      )
+      return true
+    },
+  }))
+
+  if (!layer || !traced || !room) return null
+  const [left, width] = span([room, sheet, lens.box], "X", units)
+  const [top, height] = span([room, sheet, lens.box], "Y", units)
   if (width <= 0 || height <= 0) return null
 
   const [x, y] = stroke.points[stroke.points.length - 1]!
-  const tip = viewport.toScreen({ x, y })
+  const tip = transformPoint(matrix, { x, y })
   return (
     <View testID="wet-ink" style={MOVING_ANCHOR}>
       <Svg
@@ -63,20 +96,23 @@ export const WetStrokeView = memo(function WetStrokeView({
         viewBox={[left, top, width, height].map(dp => dp * units).join(" ")}
         style={{ position: "absolute", left, top }}
       >
-        <Drawables drawables={[traced.drawable]} opacity={layer.opacity} tint={layer.tint} />
+        <Shape ref={path} path={restyle(traced.drawable, layer)} />
       </Svg>
       {writerName && <Label name={writerName} x={tip.x} y={tip.y} />}
     </View>
   )
 })
 
-/** The start and length in dp, along one axis, of an `<Svg>` that holds `ink` within `limits`. */
-function span(ink: Box, limits: Box[], axis: "X" | "Y", units: number): [number, number] {
-  const step = STEP_DP * units
-  const from = Math.floor((ink[`min${axis}`] - PIXEL) / step) * step
-  const to = Math.ceil((ink[`max${axis}`] + PIXEL) / step) * step
-  const start = Math.floor(Math.max(from, ...limits.map(box => box[`min${axis}`])) / units)
-  const end = Math.ceil(Math.min(to, ...limits.map(box => box[`max${axis}`])) / units)
+const encloses = (outer: Box, inner: Box): boolean =>
+  outer.minX <= inner.minX &&
+  outer.minY <= inner.minY &&
+  outer.maxX >= inner.maxX &&
+  outer.maxY >= inner.maxY
+
+/** The start and length in whole dp, along one axis, of what the boxes have in common. */
+function span(boxes: Box[], axis: "X" | "Y", units: number): [number, number] {
+  const start = Math.floor(Math.max(...boxes.map(box => box[`min${axis}`])) / units)
+  const end = Math.ceil(Math.min(...boxes.map(box => box[`max${axis}`])) / units)
   return [start, end - start]
 }
 

@@ -1,13 +1,13 @@
 import type { OpenNote } from "@sitenote/client/notes/open-note"
 import type { PageLook } from "@sitenote/notebook/draw/page-look"
 import type { PageScene } from "@sitenote/notebook/scene/page-scene"
-import type { ReactElement } from "react"
+import { type ReactElement, useCallback, useRef, useSyncExternalStore } from "react"
 import { useStore } from "zustand"
 
 import type { Viewport } from "@/lib/canvas/viewport"
 import type { WetInk } from "@/lib/canvas/wet-ink"
 
-import { WetStrokeView } from "./WetStrokeView"
+import { type WetStrokeHandle, WetStrokeView } from "./WetStrokeView"
 
 export type Colleagues = Pick<OpenNote, "peers" | "wetStrokes">
 
@@ -21,8 +21,17 @@ export function MyWetStroke({
   wetInk,
   ...surface
 }: Surface & { wetInk: WetInk }): ReactElement | null {
-  const stroke = useStore(wetInk.stroke)
-  return stroke && <WetStrokeView key={stroke.id} stroke={stroke} {...surface} />
+  const view = useRef<WetStrokeHandle>(null)
+  // Most moves of the pen only change the path, and never reach React.
+  const subscribe = useCallback(
+    (render: () => void) =>
+      wetInk.stroke.subscribe(stroke => {
+        if (!stroke || !view.current?.extend(stroke)) render()
+      }),
+    [wetInk]
+  )
+  const stroke = useSyncExternalStore(subscribe, wetInk.stroke.getState)
+  return stroke && <WetStrokeView key={stroke.id} ref={view} stroke={stroke} {...surface} />
 }
 
 export function ColleaguesWetStrokes({

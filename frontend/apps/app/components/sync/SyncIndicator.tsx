@@ -1,11 +1,10 @@
-import { saveStatusOf } from "@sitenote/client/status"
 import { router } from "expo-router"
 import type { ReactElement } from "react"
 import { Pressable } from "react-native"
 
 import { Icon } from "@/components/kit/Icon"
 import { Text } from "@/components/kit/Text"
-import { useSyncStatus } from "@/lib/sync/hooks"
+import { useSaveState } from "@/lib/sync/use-save-state"
 import { useIsWide } from "@/lib/ui/layout"
 
 import { saveLooks } from "./save-looks"
@@ -15,7 +14,7 @@ import { useT } from "./strings"
 export function SyncIndicator({ noteId }: { noteId?: string }): ReactElement {
   const t = useT()
   const wide = useIsWide()
-  const state = useSyncStatus(status => (noteId ? saveStatusOf(status, noteId) : status).state)
+  const state = useSaveState(noteId)
   const { icon, tone } = saveLooks[state]
   return (
     <Pressable
