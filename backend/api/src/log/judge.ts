@@ -1,4 +1,4 @@
-import type { Batch, LoggedEvent } from "@sitenote/notebook/model/events"
+import type { Batch, LoggedEvent, NoteEvent } from "@sitenote/notebook/model/events"
 import type { Acceptance, Rejection, Seqs } from "@sitenote/notebook/protocol/frames"
 import { admit, type Writer } from "@sitenote/notebook/state/admit"
 import { type Journal, rollBack } from "@sitenote/notebook/state/journal"
@@ -25,19 +25,37 @@ export interface Judgement {
   undo(): void
 }
 
-/** An id is unique within a log, so nobody learns from a repeat what a private log holds. */
-export const keyOf = (log: string, eventId: string): string => `${log} ${eventId}`
+/** Event ids by log. They are unique only within one, so a repeat tells nothing of a private log. */
+export class LoggedIds {
+  private readonly byLog = new Map<string, Set<string>>()
+
+  add(log: string, id: string): void {
+    const ids = this.byLog.get(log)
+    if (ids) ids.add(id)
+    else this.byLog.set(log, new Set([id]))
+  }
+
+  /** The events that are in neither of the writer's logs, each once. */
+  newAmong(events: readonly NoteEvent[], writerId: string): NoteEvent[] {
+    const shared = this.byLog.get(SHARED_LOG)
+    const own = this.byLog.get(writerId)
+    const unlogged = events.filter(({ id }) => !shared?.has(id) && !own?.has(id))
+    if (unlogged.length < 2) return unlogged
+    const seen = new Set<string>()
+    return unlogged.filter(({ id }) => !seen.has(id) && seen.add(id))
+  }
+}
 
 export const seqsFor = (seqs: ReadonlyMap<string, number>, readerId: string | null): Seqs => ({
   shared: seqs.get(SHARED_LOG) ?? 0,
   private: readerId ? (seqs.get(readerId) ?? 0) : 0,
 })
 
-/** Admits batches in order, less the events whose keys are in `logged`, to which it adds theirs. */
+/** Admits batches in order, less the events that `logged` names, to which it adds theirs. */
 export function judge(
   outline: Outline,
   batches: readonly { writer: Writer; batch: Batch }[],
-  logged: Set<string>
+  logged: LoggedIds = new LoggedIds()
 ): Judgement {
   const at = Date.now()
   const entries: Entry[] = []
@@ -45,20 +63,14 @@ export function judge(
   const undo = (): void => journals.splice(0).reverse().forEach(rollBack)
 
   const outcomes = batches.map(({ writer, batch }): Outcome => {
-    const hasPrivateLog = outline.seqs.has(writer.id)
-    const ids = new Set<string>()
-    const events = batch.events.filter(({ id }) => {
-      if (ids.has(id) || logged.has(keyOf(SHARED_LOG, id))) return false
-      ids.add(id)
-      return !hasPrivateLog || !logged.has(keyOf(writer.id, id))
-    })
+    const events = logged.newAmong(batch.events, writer.id)
     try {
       const admitted = admit(outline, { events, seenSeq: batch.seenSeq }, writer, at)
       journals.push(admitted.journal)
       const accepted: Accepted = { seqs: seqsFor(outline.seqs, writer.id) }
       for (const event of admitted.events) {
         const log = logOf(event)
-        logged.add(keyOf(log, event.id))
+        logged.add(log, event.id)
         entries.push({ event, log, body: JSON.stringify(event) })
         if (event.detour) accepted.detour ??= event.detour
       }

@@ -137,7 +137,7 @@ export class Room {
    */
   private async appendHopefully(group: Submission[]): Promise<Outcome[] | undefined> {
     if (!this.outline || this.goneCode) return undefined
-    const judged = judge(this.outline, group, new Set())
+    const judged = judge(this.outline, group)
     const write = this.writeOf(this.outline, judged)
     const plain =
       judged.outcomes.every(outcome => "seqs" in outcome) && needsOnlyAppending(judged.entries)

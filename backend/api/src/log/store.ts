@@ -8,7 +8,7 @@ import {
 import { and, eq, lte, sql } from "drizzle-orm"
 import type { Database } from "../db/database"
 import { notes } from "../notes/tables"
-import { type Entry, keyOf } from "./judge"
+import { type Entry, LoggedIds } from "./judge"
 import { logColumnOf, noteEvents, outlineSnapshots, SHARED } from "./tables"
 
 const MAX_RUN_EVENTS = 1000
@@ -77,12 +77,8 @@ export const eventsOf = (run: Run): LoggedEvent[] => JSON.parse(`[${run.json}]`)
 export const entriesOf = (run: Run, log: string): Entry[] =>
   eventsOf(run).map(event => ({ event, log, body: JSON.stringify(event) }))
 
-/** The keys of those ids that the note's logs hold already. */
-export async function findLogged(
-  db: Database,
-  noteId: string,
-  ids: string[]
-): Promise<Set<string>> {
+/** Those of the ids that the note's logs hold already. */
+export async function findLogged(db: Database, noteId: string, ids: string[]): Promise<LoggedIds> {
   // Written so that only the index of ids fits: a note that has outgrown its statistics would
   // otherwise be scanned whole.
   const rows = await db.execute<{ id: string; log: string }>(sql`
@@ -91,7 +87,9 @@ export async function findLogged(
       where id = wanted and (id, note_id) >= (wanted, ${noteId}) and (id, note_id) <= (wanted, ${noteId})
       offset 0
     ) e`)
-  return new Set(rows.map(({ id, log }) => keyOf(log === SHARED ? SHARED_LOG : log, id)))
+  const logged = new LoggedIds()
+  for (const { id, log } of rows) logged.add(log === SHARED ? SHARED_LOG : log, id)
+  return logged
 }
 
 /** The last saved outline, of all logs, or an empty one. */

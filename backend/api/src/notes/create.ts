@@ -69,7 +69,7 @@ async function findRepeat(db: Database, user: User, id: string): Promise<Note | 
 function judgeFirstBatch(user: User, events: NoteEvent[]): { outline: Outline; entries: Entry[] } {
   const outline = createOutline()
   const writer = writerOf(user, { ownerId: user.id })
-  const { entries, outcomes } = judge(outline, [{ writer, batch: { events } }], new Set())
+  const { entries, outcomes } = judge(outline, [{ writer, batch: { events } }])
   if ("code" in outcomes[0]!) throw refusalError(outcomes[0])
   const pages = livePages(outline)
   if (pages.length === 0 || pages.some(page => liveLayers(outline, page.id, null).length === 0)) {

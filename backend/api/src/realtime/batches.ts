@@ -47,7 +47,11 @@ export function submitBatch(log: NoteLog, sender: Sender, batch: CheckedBatch): 
   if ("code" in batch) return sender.answer(batch)
   const { id, noteId, epoch = log.epoch } = batch
   const settle = (outcome: Outcome): void =>
-    sender.answer("code" in outcome ? { id, ...outcome } : { id, epoch, ...outcome })
+    sender.answer(
+      "code" in outcome
+        ? { id, ...outcome }
+        : { id, epoch, seqs: outcome.seqs, detour: outcome.detour }
+    )
   if (epoch !== log.epoch) return settle(EPOCH_CHANGED)
   const writer = sender.rightTo(noteId)
   if (typeof writer === "string") return settle(gone(writer))

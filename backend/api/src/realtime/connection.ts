@@ -80,9 +80,8 @@ export class Connection {
 
   receive(text: string): void {
     if (!this.isListening) return
-    const size = text.length
-    this.intake.hold(size)
-    this.tasks.push(() => this.handle(text, () => this.intake.hold(-size)))
+    this.intake.hold(text.length)
+    this.tasks.push(() => this.handle(text))
     this.work()
   }
 
@@ -137,17 +136,17 @@ export class Connection {
     this.close(CloseCode.tryAgain, "try_again")
   }
 
-  private handle(text: string, release: () => void): Promise<unknown> | void {
+  private handle(text: string): Promise<unknown> | void {
     const frame = parseFrame(text)
     if (!frame) return this.close(CloseCode.badFrame, "A frame is a JSON object with a type")
     this.intake.spend(Object.hasOwn(COSTS, frame.type) ? COSTS[frame.type]! : OTHER_COST)
     if (frame.type === "stroke.append") {
       if (!isBatchList(frame.batches))
         return this.close(CloseCode.badFrame, "Too many batches, or one without an id")
-      return this.append(frame.batches.map(checkBatch), release)
+      return this.append(frame.batches.map(checkBatch), text.length)
     }
 
-    release()
+    this.intake.hold(-text.length)
     const refuse = (error: unknown): void => {
       const refusal = asRefusal(error)
       if (!refusal) throw error
@@ -180,13 +179,13 @@ export class Connection {
     }
   }
 
-  private append(batches: CheckedBatch[], release: () => void): Promise<void> | void {
+  private append(batches: CheckedBatch[], size: number): Promise<void> | void {
     const events = batches.reduce(
       (sum, batch) => sum + ("events" in batch ? batch.events.length : 1),
       0
     )
     this.intake.spend(Math.max(events, 1))
-    if (batches.length === 0) return release()
+    if (batches.length === 0) return this.intake.hold(-size)
     if (this.rights.size > MAX_REMEMBERED_RIGHTS) this.rights.clear()
 
     const submit = (denied?: Map<string, GoneCode>): void => {
@@ -196,7 +195,7 @@ export class Connection {
         rightTo: (noteId: string) => denied?.get(noteId) ?? this.rights.get(noteId)!,
         answer: (verdict: Verdict) => {
           if (this.verdicts.push(verdict) === 1) queueMicrotask(() => this.flushVerdicts())
-          if (--unanswered === 0) release()
+          if (--unanswered === 0) this.intake.hold(-size)
         },
         fail: this.fail,
       }
