@@ -4,7 +4,7 @@ import { defineConfig, globalIgnores } from "eslint/config"
 import globals from "globals"
 import tseslint from "typescript-eslint"
 
-const tests = ["**/*.test.{ts,tsx}", "**/*.spec.ts", "**/testing/**"]
+const tests = ["**/*.test.{ts,tsx}", "**/*.{spec,cluster}.ts", "**/testing/**"]
 const react = ["react", "react/*", "react-native*", "expo", "expo-*", "expo/*"]
 
 /** Imports point one way: app → client → notebook ← api. */

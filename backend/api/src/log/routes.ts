@@ -21,10 +21,19 @@ const historyQuery = z.object({
   points: z.enum(["true", "false"]).optional(),
 })
 
-export const jsonReply = (json: string): Response =>
+export const jsonReply = (json: string | ReadableStream): Response =>
   new Response(json, {
     headers: { "content-type": "application/json", "cache-control": "no-store" },
   })
+
+/** Each part is encoded only when the one before has been taken. */
+function streamOf(parts: string[]): ReadableStream {
+  let next = 0
+  return new ReadableStream({
+    pull: stream =>
+      next < parts.length ? stream.enqueue(Buffer.from(parts[next++]!)) : stream.close(),
+  })
+}
 
 export function logRoutes(services: Services): AnyElysia {
   const { db, log } = services
@@ -76,7 +85,7 @@ export function logRoutes(services: Services): AnyElysia {
     .get(
       "/notes/:id/snapshot",
       async ({ actor, params, query }) =>
-        jsonReply(await noteSnapshotJson(services, actor, params.id, query.pageId)),
+        jsonReply(streamOf(await noteSnapshotJson(services, actor, params.id, query.pageId))),
       {
         params,
         query: z.object({ pageId: idSchema.optional() }),
@@ -86,7 +95,7 @@ export function logRoutes(services: Services): AnyElysia {
     .get(
       "/notes/:id/pages/:pageId",
       async ({ actor, params }) =>
-        jsonReply(await pageSnapshotJson(services, actor, params.id, params.pageId)),
+        jsonReply(streamOf(await pageSnapshotJson(services, actor, params.id, params.pageId))),
       { params: params.extend({ pageId: idSchema }), detail: { summary: "Get one page's items" } }
     )
 }

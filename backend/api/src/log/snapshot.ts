@@ -15,6 +15,9 @@ export function logsOf(readerId: string | null): [name: keyof Seqs, log: string]
   return readerId ? [shared, ["private", readerId]] : [shared]
 }
 
+const withCommas = (parts: string[]): string[] =>
+  parts.flatMap((part, i) => (i ? [",", part] : part))
+
 /** A page as it is stored. Packs have to be read before the numbers that they are brought up to. */
 export class StoredPage {
   private constructor(
@@ -53,11 +56,12 @@ export class StoredPage {
     return page
   }
 
-  /** A `PageSnapshot`, put together from stored JSON without parsing it. */
-  async json(epoch: string, seqs: Seqs): Promise<string> {
+  /** A `PageSnapshot`, in parts: the stored JSON is neither parsed nor copied into one text. */
+  async json(epoch: string, seqs: Seqs): Promise<string[]> {
     const { packs, tail } = await this.asOf(seqs)
     const head = JSON.stringify({ pageId: this.place.pageId, epoch, seqs }).slice(0, -1)
-    return `${head},"packs":[${packs.join()}],"tail":[${tail.map(run => run.json).join()}]}`
+    const runs = tail.map(run => run.json)
+    return [`${head},"packs":[`, ...withCommas(packs), '],"tail":[', ...withCommas(runs), "]}"]
   }
 }
 
@@ -66,7 +70,7 @@ export async function pageSnapshotJson(
   user: Member,
   noteId: string,
   pageId: string
-): Promise<string> {
+): Promise<string[]> {
   await noteAccess(source.db, user, noteId)
   const page = await StoredPage.read(source, noteId, pageId, user.id)
   const room = source.log.room(noteId)
@@ -81,7 +85,7 @@ export async function noteSnapshotJson(
   user: Member,
   noteId: string,
   wantedPageId?: string
-): Promise<string> {
+): Promise<string[]> {
   const { note } = await noteAccess(source.db, user, noteId)
   const pageId = note.pageIds.find(id => id === wantedPageId) ?? note.firstPageId
   const room = source.log.room(noteId)
@@ -95,5 +99,5 @@ export async function noteSnapshotJson(
     outline: outlineDataFor(outline, user.id),
   }))
   const head = JSON.stringify({ note, epoch, seqs, outline }).slice(0, -1)
-  return `${head},"page":${await page.json(epoch, seqs)}}`
+  return [`${head},"page":`, ...(await page.json(epoch, seqs)), "}"]
 }

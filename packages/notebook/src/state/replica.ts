@@ -104,9 +104,13 @@ export class Replica implements NoteState {
 
   /** Sets a page's confirmed items: `items`, then `tail`, which must end at the confirmed numbers. */
   loadPage(pageId: string, items: Iterable<Item>, tail: readonly LoggedEvent[] = []): void {
+    const loaded = createContent(items)
+    for (const event of tail) applyToContent(loaded, event)
+    // With nothing to compare it with, a page is taken as it is: opening is then far quicker.
+    if (!this.contents.has(pageId)) {
+      return this.rebase(() => this.contents.set(pageId, loaded), pageId)
+    }
     this.rebase(journal => {
-      const loaded = createContent(items)
-      for (const event of tail) applyToContent(loaded, event)
       const content = this.contentOf(pageId)
       for (const id of [...content.items.keys()]) {
         if (!loaded.items.has(id)) put(content.items, id, undefined, journal)
@@ -137,7 +141,7 @@ export class Replica implements NoteState {
     return taken
   }
 
-  private rebase(changeConfirmed: (journal: Journal) => unknown): void {
+  private rebase(changeConfirmed: (journal: Journal) => unknown, newPageId?: string): void {
     const journals = this.pending.map(({ journal }) => journal).reverse()
     journals.forEach(rollBack)
     const confirmed: Journal = []
@@ -152,7 +156,7 @@ export class Replica implements NoteState {
       }
       journals.push(pending.journal)
     }
-    this.announce(journals)
+    this.announce(journals, newPageId)
   }
 
   private predict(batch: Batch): Pick<Pending, "expected" | "journal"> {
@@ -175,7 +179,7 @@ export class Replica implements NoteState {
     return content
   }
 
-  private announce(journals: Journal[]): void {
+  private announce(journals: Journal[], newPageId?: string): void {
     const touched = new Map<unknown, Set<string>>()
     for (const journal of journals) {
       for (const { map, key } of journal) touched.set(map, (touched.get(map) ?? new Set()).add(key))
@@ -185,8 +189,8 @@ export class Replica implements NoteState {
     if (outline) this.outlineVersion++
     const items = new Map<string, Set<string>>()
     for (const [pageId, content] of this.contents) {
-      const ids = touched.get(content.items)
-      if (ids) items.set(pageId, ids)
+      const ids = pageId === newPageId ? new Set(content.items.keys()) : touched.get(content.items)
+      if (ids?.size) items.set(pageId, ids)
     }
     for (const listener of this.listeners) listener({ outline, items })
   }
