@@ -32,6 +32,10 @@ export class Run {
 
   constructor(readonly mergeKey: string | null) {}
 
+  get isTraced(): boolean {
+    return this.drawn !== null
+  }
+
   accepts(mergeKey: string | null): boolean {
     return mergeKey !== null && mergeKey === this.mergeKey && this.entries.length < MOST_STROKES
   }

@@ -74,6 +74,15 @@ describe("@ink a tile", () => {
     }
   })
 
+  it("can be traced a path at a time, with edits in between", () => {
+    const { scene, tile, paths, put } = tileOver(crowd(480))
+    const bands = bandsOf(scene, lookAt("base"), [], () => true)
+    let frames = 1
+    while (!tile.trace(bands, () => true)) if (++frames === 3) put(crowd(1)[0]!)
+    expect(frames).toBe(12)
+    expect(paths()).toHaveLength(11)
+  })
+
   it("is not told of a stroke that misses it", () => {
     const { tile, put } = tileOver(crowd(10))
     let told = 0

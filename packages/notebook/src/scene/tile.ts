@@ -53,6 +53,18 @@ export class Tile {
     return visible
   }
 
+  /** Traces until `isLate` says to stop, so that a dense tile can take several frames. True when done. */
+  trace(bands: readonly Band[], isLate: () => boolean): boolean {
+    const slices = bands.flatMap(band => band.slices)
+    this.ensureCoats(slices)
+    for (const run of slices.flatMap(slice => this.coatOf(slice)!.runs)) {
+      if (run.isTraced) continue
+      run.drawables(this.source)
+      if (isLate()) return false
+    }
+    return true
+  }
+
   apply(changes: readonly EntryChange[]): void {
     const near = changes.filter(({ before, after }) => this.shows(before) || this.shows(after))
     if (near.length === 0) return

@@ -31,6 +31,7 @@ export class Level {
   readonly pixelRatio: number
   /** Replaced, never changed. */
   tiles: readonly PlacedTile[] = []
+  private unfinished: PlacedTile | undefined
 
   constructor(
     private readonly viewport: Viewport,
@@ -62,11 +63,23 @@ export class Level {
     return this.cellsNear(margin).filter(cell => !held.has(cell.key))
   }
 
-  add(cell: Cell): Tile {
+  /** The cell's tile, which stays out of `tiles` until `finish`. Another one begun is given up. */
+  begin(cell: Cell): Tile {
+    if (this.unfinished?.key === cell.key) return this.unfinished.tile
     const toTile = viewMatrix(this.page, { scale: this.scale, x: -cell.left, y: -cell.top })
     const tile = new Tile({ ...this.source, lens: createLens(toTile, cell, this.pixelRatio) })
-    this.tiles = [...this.tiles, { ...cell, tile }]
+    this.unfinished = { ...cell, tile }
     return tile
+  }
+
+  finish(): void {
+    if (this.unfinished) this.tiles = [...this.tiles, this.unfinished]
+    this.unfinished = undefined
+  }
+
+  eachTile(visit: (tile: Tile) => void): void {
+    for (const { tile } of this.tiles) visit(tile)
+    if (this.unfinished) visit(this.unfinished.tile)
   }
 
   dropBeyond(margin: number): void {

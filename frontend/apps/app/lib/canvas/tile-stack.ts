@@ -10,7 +10,7 @@ import type { Viewport } from "./viewport"
 
 /** Tiles are made this far ahead of a pan. */
 const AHEAD_DP = TILE_DP / 3
-const TRACING_MS_PER_FRAME = 3
+const TRACING_MS_PER_FRAME = 5
 const MOST_TILES_PER_FRAME = 4
 
 /** Shrunk further, a level would need too many tiles to fill the screen. */
@@ -80,7 +80,7 @@ export class TileStack {
   }
 
   private eachTile(visit: (tile: Tile) => void): void {
-    for (const level of [this.shown, this.staged]) level?.tiles.forEach(({ tile }) => visit(tile))
+    for (const level of [this.shown, this.staged]) level?.eachTile(visit)
   }
 
   private follow(): void {
@@ -90,7 +90,10 @@ export class TileStack {
       // With nothing on screen to keep moving smoothly, all at once is soonest.
       const level = (this.shown = this.newLevel())
       this.staged = undefined
-      for (const cell of level.missing(this.ahead)) level.add(cell)
+      for (const cell of level.missing(this.ahead)) {
+        level.begin(cell)
+        level.finish()
+      }
       return this.publish()
     }
     this.frame ??= requestAnimationFrame(() => {
@@ -130,10 +133,11 @@ export class TileStack {
 
   private fill(level: Level, cells: readonly Cell[]): void {
     const deadline = performance.now() + TRACING_MS_PER_FRAME
+    const isLate = (): boolean => performance.now() > deadline
     for (const cell of cells.slice(0, MOST_TILES_PER_FRAME)) {
-      const tile = level.add(cell)
-      for (const band of this.source.bands) tile.marksOf(band)
-      if (performance.now() > deadline) return
+      if (!level.begin(cell).trace(this.source.bands, isLate)) return
+      level.finish()
+      if (isLate()) return
     }
   }
 
