@@ -93,6 +93,13 @@ describe("an export in a second renderer @drawings", () => {
     expect(comments.map(comment => comment.contentsObj.str)).toEqual(["Check the cover"])
   })
 
+  it("draws a highlight where its quads are, whatever its Rect says", async () => {
+    const QuadPoints = [100, 90, 140, 90, 100, 70, 140, 70]
+    const Annots = [{ Subtype: "Highlight", Rect: [10, 10, 20, 20], QuadPoints, C: [0, 1, 0] }]
+    const pdf = await exported(await importBytes(worker, await buildPdf([{ keys: { Annots } }])))
+    expectNear(find(await pdf.draw(), GREEN, 2), [120, 220])
+  })
+
   it("leaves a layer that the original has switched off, off", async () => {
     const original = await buildPdf(document => {
       const { context, catalog } = document

@@ -50,7 +50,8 @@ export function annotationsOf(page: PDFDict, frame: PdfPageFrame): Annotation[] 
     const turn = flags & NO_ROTATE ? (frame.rotate * Math.PI) / 180 : 0
     const upright = about(rotation(turn), { x: box.minX, y: box.maxY })
     const form = appearanceOf(annotation)
-    const fit = form && fitted(form, box)
+    // A look that PDFium made up is already in place, even where Rect misses the marked text.
+    const fit = form && (entry(annotation, "PDFIUM_HasGeneratedAP") ? IDENTITY : fitted(form, box))
     const text = subtype === "FreeText" ? undefined : textAt(annotation, "Contents")
     const address = textAt(entry(annotation, "A"), "URI")
     return {
