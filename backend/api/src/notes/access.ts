@@ -1,7 +1,7 @@
 import type { User } from "@sitenote/notebook/account/user"
 import type { GoneCode } from "@sitenote/notebook/protocol/frames"
 import type { Note } from "@sitenote/notebook/protocol/note"
-import type { Writer } from "@sitenote/notebook/state/admit"
+import { type Writer, writerOf } from "@sitenote/notebook/state/admit"
 import { and, eq, inArray, type SQL, sql } from "drizzle-orm"
 import type { Database } from "../db/database"
 import { folderIsOpenTo } from "../folders/access"
@@ -29,11 +29,6 @@ export interface NoteAccess {
   note: Note
   writer: Writer
 }
-
-export const writerOf = (user: Member, note: Pick<Note, "ownerId">): Writer => ({
-  id: user.id,
-  unlocksAnyLayer: note.ownerId === user.id || user.role === "supervisor" || user.role === "admin",
-})
 
 export const goneError = (code: GoneCode): ApiError =>
   code === "note_removed" ? new ApiError(410, code, "Note removed") : notFound("Note")

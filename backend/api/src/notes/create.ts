@@ -9,6 +9,7 @@ import {
   livePages,
   type Outline,
 } from "@sitenote/notebook/state/outline"
+import { writerOf } from "@sitenote/notebook/state/admit"
 import { and, eq } from "drizzle-orm"
 import type { Database } from "../db/database"
 import { requireFolder } from "../folders/access"
@@ -17,7 +18,7 @@ import { type Entry, judge } from "../log/judge"
 import { refusalError } from "../log/refusals"
 import { writeInTransaction } from "../log/write"
 import type { Services } from "../services"
-import { goneError, noteIsReachableBy, writerOf } from "./access"
+import { goneError, noteIsReachableBy } from "./access"
 import { noteOf } from "./shape"
 import { notes } from "./tables"
 

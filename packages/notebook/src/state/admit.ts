@@ -1,3 +1,4 @@
+import type { User } from "../account/user"
 import {
   type Batch,
   type Detour,
@@ -28,6 +29,11 @@ export interface Writer {
   /** The note's owner, a supervisor or an admin. */
   unlocksAnyLayer: boolean
 }
+
+export const writerOf = (user: Pick<User, "id" | "role">, note: { ownerId: string }): Writer => ({
+  id: user.id,
+  unlocksAnyLayer: note.ownerId === user.id || user.role === "supervisor" || user.role === "admin",
+})
 
 export const canUnlock = (layer: Layer, writer: Writer): boolean =>
   !layer.lock || layer.lock.by === writer.id || writer.unlocksAnyLayer

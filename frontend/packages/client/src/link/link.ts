@@ -14,11 +14,17 @@ import type { Cancel, Clock, OpenSocket } from "../platform"
 import { Alarm, backoffMs } from "../timing"
 import { SocketLink } from "./socket-link"
 
-const DOWNLOAD_MS = 120_000
 const POLL_MS = 1000
 const IDLE_POLL_MS = 10_000
 /** A proxy may swallow the socket's handshake, so HTTP does not wait for it to fail. */
 const SOCKET_HEAD_START_MS = 1500
+
+/** About 40 kbit/s. */
+const SLOWEST_LENGTH_PER_MS = 5
+
+/** The time limit for a request with a body of that length. */
+export const uploadTimeout = (length: number): number =>
+  Math.round(API_TIMEOUT_MS + length / SLOWEST_LENGTH_PER_MS)
 
 export interface Subscriber {
   subscription(): Subscription
@@ -44,6 +50,8 @@ const noteIdIn = (frame: ServerFrame): string | undefined =>
 /** The way to the server: a socket where one can be had, and polling over HTTP where not. */
 export class Link extends Emitter<LinkEvents> {
   state: "connecting" | "up" | "down" = "connecting"
+  /** The server's, as last heard. Known whenever the link is up. */
+  epoch = ""
   readonly socket: SocketLink
   private readonly subscribers = new Map<string, Subscriber>()
   private readonly onSocket = new Set<string>()
@@ -62,7 +70,8 @@ export class Link extends Emitter<LinkEvents> {
     super()
     this.pollAlarm = new Alarm(clock, () => this.poll())
     this.socket = new SocketLink(target, clock, {
-      opened: () => {
+      opened: epoch => {
+        this.epoch = epoch
         this.pollAlarm.clear()
         this.onSocket.clear()
         this.subscribeOnSocket()
@@ -120,15 +129,25 @@ export class Link extends Emitter<LinkEvents> {
     return data
   }
 
-  /** For replies of any size. It is given up when the link goes down, and not by the usual limit. */
+  /** For replies of any size: the time limit is on a stall, not on the whole. */
   async download<Reply>(url: string, params?: object): Promise<Reply> {
     if (this.state === "down") throw offlineError()
     const aborter = new AbortController()
+    const stall = new Alarm(this.clock, () => aborter.abort())
+    const onDownloadProgress = (): void => stall.set(API_TIMEOUT_MS)
+    onDownloadProgress()
     const unwatch = this.on("changed", () => this.state === "down" && aborter.abort())
-    const settings = { params, signal: aborter.signal, timeout: DOWNLOAD_MS }
-    const { data } = await this.api.http.get<Reply>(url, settings).finally(unwatch)
-    if (typeof data !== "object") throw offlineError()
-    return data
+    try {
+      const settings = { params, signal: aborter.signal, timeout: 0, onDownloadProgress }
+      const { data } = await this.api.http.get<Reply>(url, settings)
+      if (typeof data !== "object") throw offlineError()
+      return data
+    } catch (error) {
+      throw aborter.signal.aborted ? offlineError() : error
+    } finally {
+      stall.stop()
+      unwatch()
+    }
   }
 
   pollSoon(): void {
@@ -172,6 +191,7 @@ export class Link extends Emitter<LinkEvents> {
     const pause = asked.size > 0 ? POLL_MS : IDLE_POLL_MS
     this.pollAlarm.set(reply.more || this.pollAgain ? 0 : pause)
     this.pollFailures = 0
+    this.epoch = reply.epoch
     for (const frame of reply.frames) {
       const noteId = noteIdIn(frame) ?? ""
       const subscriber = asked.get(noteId)

@@ -13,7 +13,7 @@ const PROBE_MS = 5000
 const MAX_RETRY_MS = 60_000
 
 interface Handlers {
-  opened(): void
+  opened(epoch: string): void
   frame(frame: ServerFrame): void
   /** An attempt failed, or an open socket was lost. */
   failed(wasOpen: boolean): void
@@ -105,7 +105,7 @@ export class SocketLink {
     else {
       this.isOpen = true
       this.heartbeat.set(HEARTBEAT_MS)
-      this.handlers.opened()
+      this.handlers.opened(frame.epoch)
     }
   }
 }

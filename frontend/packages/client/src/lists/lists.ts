@@ -87,7 +87,8 @@ export class Lists {
   /** Finds cached notes that a restore has outdated, or whose folder is out of reach. */
   async audit(): Promise<void> {
     const { remembered, device } = this
-    const [folders, { epoch }] = await Promise.all([this.fetchFolders(), device.link.sync({})])
+    const folders = await this.fetchFolders()
+    const { epoch } = device.link
     const knownEpoch = await remembered.read<string>(EPOCH)
     if (knownEpoch && knownEpoch !== epoch) device.events.emit("restored", undefined)
     if (knownEpoch !== epoch) await remembered.write(EPOCH, epoch)

@@ -1,22 +1,19 @@
-import { UndoStack } from "@sitenote/notebook/edit/undo-stack"
-import type { Detour, LoggedEvent, NoteEvent } from "@sitenote/notebook/model/events"
+import type { UndoStack } from "@sitenote/notebook/edit/undo-stack"
+import { isItemEvent, type LoggedEvent } from "@sitenote/notebook/model/events"
 import type { ServerFrame } from "@sitenote/notebook/protocol/frames"
 import type { NoteSummary } from "@sitenote/notebook/protocol/note"
-import { outlineData } from "@sitenote/notebook/state/outline"
-import { Replica } from "@sitenote/notebook/state/replica"
-import { createStore, type StoreApi } from "zustand/vanilla"
 import { ApiError } from "../api/api-error"
 import { type Device, requireWritable } from "../device"
 import { Emitter } from "../emitter"
-import { gestureSchema, type Write } from "../outbox/entry"
+import type { Write } from "../outbox/entry"
 import type { Queued } from "../outbox/outbox"
 import type { Reason } from "../outbox/refusals"
 import type { Cancel } from "../platform"
 import { Alarm, backoffMs } from "../timing"
+import { LoadedNote } from "./loaded-note"
 import { NoteCopy } from "./note-copy"
 import { isHeldBy, NoteSaver } from "./note-saver"
-import type { OpenNoteState } from "./open-note"
-import { PageLoader } from "./page-loader"
+import { NoteView } from "./note-view"
 import { prepareReload } from "./reload"
 import { Room } from "./room"
 
@@ -24,31 +21,17 @@ import { Room } from "./room"
 const MAX_EVENTS_BEHIND = 5000
 const PAGE_RETRY_MS = 5000
 
-/** These are replaced together whenever the note is loaded afresh. */
-interface Loaded {
-  copy: NoteCopy
-  replica: Replica
-  history: UndoStack
-  pages: PageLoader
-}
-
-interface SessionEvents {
-  detour: { detour: Detour; pageId: string; layerId: string }
-  changed: undefined
-}
-
 /** One note in memory, for as long as it is on screen or has writes in the outbox. */
-export class Session extends Emitter<SessionEvents> {
-  readonly state: StoreApi<OpenNoteState>
+export class Session extends Emitter<{ changed: undefined }> {
+  readonly view: NoteView
   readonly room: Room
   readonly saver: NoteSaver
-  loaded: Loaded | undefined
+  loaded: LoadedNote | undefined
   /** Subscribed, and caught up at least once. */
   isLive = false
   private phase: "opening" | "steady" | "reloadDue" | "reloading" | "ended" = "opening"
   private unsubscribe: Cancel | undefined
   private readonly wantedPages = new Set<string>()
-  private lastDetourLayerId = ""
   private failures = 0
   private readonly retry: Alarm
   private readonly unwatch: Cancel[]
@@ -59,18 +42,7 @@ export class Session extends Emitter<SessionEvents> {
     private readonly onSendable: () => void
   ) {
     super()
-    this.state = createStore<OpenNoteState>(() => ({
-      status: "loading",
-      replica: new Replica({ id: device.user.id, unlocksAnyLayer: false }),
-      title: "",
-      folderId: "",
-      ownerId: "",
-      shared: false,
-      readOnly: device.status.getState().readOnly,
-      canUndo: false,
-      canRedo: false,
-      pages: {},
-    }))
+    this.view = new NoteView(device, id)
     this.room = new Room(
       device,
       id,
@@ -85,8 +57,12 @@ export class Session extends Emitter<SessionEvents> {
       device.link.on("changed", () => this.onLinkChanged()),
       device.link.on("socketLost", () => this.room.leave()),
       device.link.on("connected", () => this.tryAgain()),
-      device.events.on("listsChanged", () => this.showNote()),
-      device.status.subscribe(({ readOnly }) => this.show({ readOnly })),
+      device.events.on(
+        "listsChanged",
+        () => this.loaded && this.view.showNote(this.loaded.copy.note)
+      ),
+      this.view.state.subscribe(() => this.emit("changed", undefined)),
+      device.status.subscribe(({ readOnly }) => this.view.show({ readOnly })),
     ]
     void this.open()
   }
@@ -112,7 +88,7 @@ export class Session extends Emitter<SessionEvents> {
   async loadPage(pageId: string): Promise<void> {
     this.wantedPages.delete(pageId)
     this.wantedPages.add(pageId)
-    await this.when(() => this.state.getState().status !== "loading")
+    await this.when(() => this.view.state.getState().status !== "loading")
     for (let loaded; loaded !== this.loaded;) {
       loaded = this.loaded
       await loaded?.pages.load(pageId)
@@ -127,21 +103,8 @@ export class Session extends Emitter<SessionEvents> {
     try {
       return change(history)
     } finally {
-      this.show({ canUndo: history.canUndo, canRedo: history.canRedo })
+      this.view.show({ canUndo: history.canUndo, canRedo: history.canRedo })
     }
-  }
-
-  /** Shows writes that were queued elsewhere. */
-  resume(writes: Queued<Write>[]): void {
-    const { loaded } = this
-    loaded?.replica.resume(
-      writes
-        .filter(queued => !isHeldBy(loaded.copy, queued))
-        .map(({ id, entry }) => {
-          const seenSeq = entry.kind === "batch" ? seenSeqIn(loaded.copy.epoch, entry) : 0
-          return { id, batch: { events: entry.events, seenSeq } }
-        })
-    )
   }
 
   /** Call it when some of the note's writes have been accepted. */
@@ -160,7 +123,7 @@ export class Session extends Emitter<SessionEvents> {
   }
 
   refuse(refused: [Queued<Write>, Reason][]): void {
-    const { title, replica } = this.state.getState()
+    const { title, replica } = this.view.state.getState()
     for (const [queued, reason] of refused) {
       this.device.refusals.refuse(queued, reason, title, replica.outline)
     }
@@ -172,7 +135,7 @@ export class Session extends Emitter<SessionEvents> {
     if (!copy || note.version < copy.note.version) return
     if (note.version > copy.note.version) this.saver.saveSoon()
     copy.note = note
-    this.showNote()
+    this.view.showNote(note)
   }
 
   /** Stops following the note, and asks the server what has become of it. */
@@ -190,7 +153,7 @@ export class Session extends Emitter<SessionEvents> {
     const writes = outbox.writesOf(this.id)
     this.refuse(writes.filter(({ accepted }) => !accepted).map(queued => [queued, reason]))
     outbox.remove(writes.filter(({ accepted }) => accepted).map(({ id }) => id))
-    this.show({ status: "removed" })
+    this.view.show({ status: "removed" })
     await this.end()
     // If either fails, the copy stays until the next audit.
     if (!(await outbox.save())) return
@@ -242,7 +205,7 @@ export class Session extends Emitter<SessionEvents> {
     if (!finish) {
       this.phase = "reloadDue"
       this.retry.set(backoffMs(this.device.clock, this.failures++))
-      return this.loaded ? undefined : this.show({ status: "unavailable" })
+      return this.loaded ? undefined : this.view.show({ status: "unavailable" })
     }
     const outcome = finish()
     if (outcome instanceof ApiError) return this.remove(outcome)
@@ -251,23 +214,16 @@ export class Session extends Emitter<SessionEvents> {
   }
 
   private adopt(copy: NoteCopy): void {
-    const { user, outbox, link, cache } = this.device
-    const unlocksAnyLayer =
-      copy.note.ownerId === user.id || user.role === "supervisor" || user.role === "admin"
-    const replica = new Replica(
-      { id: user.id, unlocksAnyLayer },
-      outlineData(copy.outline, () => true)
-    )
+    const { link, cache } = this.device
     const isCurrent = (): boolean => this.loaded?.copy === copy && !this.hasEnded
-    const history = new UndoStack(replica, events => this.write(copy, replica, events))
-    const pages = new PageLoader(this.device, copy, replica, {
+    const loaded = new LoadedNote(this.device, copy, {
+      onWritten: events => this.room.onCommitted(events),
       whenOrOffline: holds => this.when(() => holds() || link.state === "down" || !isCurrent()),
       onPageGained: () => void this.saver.save(),
       onPageState: (pageId, pageState) => {
-        const states = this.state.getState().pages
         if (!isCurrent()) return
         if (pageState === "partial") this.retry.setIfIdle(PAGE_RETRY_MS)
-        if (states[pageId] !== pageState) this.show({ pages: { ...states, [pageId]: pageState } })
+        this.view.showPage(pageId, pageState)
       },
       onOvertaken: async () => {
         const stored = await cache.readNote(this.id).catch(() => undefined)
@@ -277,26 +233,15 @@ export class Session extends Emitter<SessionEvents> {
     })
 
     this.stopFollowing()
-    this.loaded = { copy, replica, history, pages }
+    this.loaded = loaded
+    const { replica, pages } = loaded
     this.phase = "steady"
     this.failures = 0
-    this.resume(outbox.writesOf(this.id))
     for (const pageId of copy.uncachedPages.keys()) this.wantedPages.add(pageId)
-    this.showNote()
-    this.show({ status: "ready", replica, canUndo: false, canRedo: false, pages: {} })
+    this.view.showNote(copy.note)
+    this.view.show({ status: "ready", replica, canUndo: false, canRedo: false, pages: {} })
     for (const pageId of this.wantedPages) void pages.load(pageId)
     this.settle()
-  }
-
-  private write(copy: NoteCopy, replica: Replica, events: NoteEvent[]): void {
-    const { outbox } = this.device
-    // A malformed event would make its record unreadable at the next start.
-    gestureSchema.parse(events)
-    const id = outbox.nextId()
-    const seenSeq = copy.seqs.shared
-    replica.propose(id, { events, seenSeq })
-    outbox.put(id, { kind: "batch", noteId: this.id, events, seenSeq, epoch: copy.epoch })
-    this.room.onCommitted(events)
   }
 
   private subscribe(): void {
@@ -342,16 +287,10 @@ export class Session extends Emitter<SessionEvents> {
     this.room.onLogged(taken)
     if (gap) this.stopFollowing()
     this.settle()
+    // Ink on a new page or layer shows after a restart only if the cache knows of that.
+    if (!taken.every(isItemEvent)) void this.saver.save()
     this.emit("changed", undefined)
-    for (const event of taken) {
-      if (!event.detour || event.authorId !== this.device.user.id || !("layerId" in event)) continue
-      const { detour, pageId, layerId } = event
-      if (layerId === this.lastDetourLayerId) continue
-      this.lastDetourLayerId = layerId
-      if (this.emit("detour", { detour, pageId, layerId })) continue
-      const { title } = this.state.getState()
-      this.device.events.emit("detour", { noteId: this.id, title, detour, pageId, layerId })
-    }
+    this.view.announceDetours(taken)
   }
 
   private onLinkChanged(): void {
@@ -361,28 +300,4 @@ export class Session extends Emitter<SessionEvents> {
     }
     this.emit("changed", undefined)
   }
-
-  private showNote(): void {
-    if (!this.loaded) return
-    const { folderId, ownerId, shared, ...note } = this.loaded.copy.note
-    let { title } = note
-    for (const { entry } of this.device.outbox.queue.values()) {
-      if (entry.kind === "rename" && entry.noteId === this.id) title = entry.title
-    }
-    this.show({ title, folderId, ownerId, shared })
-  }
-
-  private show(change: Partial<OpenNoteState>): void {
-    const state = this.state.getState()
-    const keys = Object.keys(change) as (keyof OpenNoteState)[]
-    if (keys.every(key => state[key] === change[key])) return
-    this.state.setState(change)
-    this.emit("changed", undefined)
-  }
 }
-
-/** Numbers of another epoch say nothing, so the writer then counts as having seen nothing. */
-export const seenSeqIn = (
-  epoch: string | undefined,
-  entry: { epoch?: string; seenSeq: number }
-): number => (entry.epoch === epoch ? entry.seenSeq : 0)

@@ -27,7 +27,7 @@ export class Sessions {
       const writes = adopted.filter((queued): queued is Queued<Write> => isWrite(queued.entry))
       for (const session of this.sessions.values()) {
         const its = writes.filter(({ entry }) => entry.noteId === session.id)
-        if (its.length > 0) session.resume(its)
+        if (its.length > 0) session.loaded?.resume(its)
       }
     })
   }
@@ -39,14 +39,14 @@ export class Sessions {
 
   open(noteId: string, rename: (note: ListedNote, title: string) => void): OpenNote {
     const [session, release] = this.hold(noteId)
-    const { state, room } = session
+    const { view, room } = session
     const cancels: Cancel[] = []
     let isOpen = true
     count(this.screens, session, 1)
     room.setPresence({})
     return {
       id: noteId,
-      state,
+      state: view.state,
       peers: room.peers,
       wetStrokes: room.wetStrokes,
       loadPage: pageId => session.loadPage(pageId),
@@ -57,7 +57,7 @@ export class Sessions {
       setPresence: change => room.setPresence(change),
       setWetStroke: stroke => room.setWetStroke(stroke),
       onDetour(listener) {
-        const cancel = session.on("detour", to => listener(to.detour, to.pageId, to.layerId))
+        const cancel = view.on("detour", to => listener(to.detour, to.pageId, to.layerId))
         cancels.push(cancel)
         return cancel
       },

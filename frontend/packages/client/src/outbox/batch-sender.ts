@@ -1,11 +1,10 @@
 import { isRejection, type OutgoingBatch, type Verdict } from "@sitenote/notebook/protocol/frames"
-import { API_TIMEOUT_MS } from "../api/api"
 import { ApiError, isVerdict } from "../api/api-error"
 import type { Device } from "../device"
-import { seenSeqIn } from "../notes/session"
+import { uploadTimeout } from "../link/link"
 import type { Sessions } from "../notes/sessions"
 import { Alarm } from "../timing"
-import type { EntryOf, Write } from "./entry"
+import { type EntryOf, seenSeqIn, type Write } from "./entry"
 import type { Queued } from "./outbox"
 import type { Reason } from "./refusals"
 import type { Retries } from "./retries"
@@ -20,8 +19,6 @@ const REQUEST_LENGTH = 256_000
 const WINDOW_LENGTH = 2_000_000
 const MAX_REQUESTS = 4
 const ACK_MS = 60_000
-/** About 40 kbit/s. */
-const SLOWEST_LENGTH_PER_MS = 5
 
 export type QueuedBatch = Queued<EntryOf<"batch">>
 
@@ -100,8 +97,7 @@ export class BatchSender {
     const { id } = batches[0]!
     this.requests++
     try {
-      const timeout = Math.round(API_TIMEOUT_MS + length / SLOWEST_LENGTH_PER_MS)
-      const { frames } = await link.sync({ batches }, timeout)
+      const { frames } = await link.sync({ batches }, uploadTimeout(length))
       this.take(frames.flatMap(frame => (frame.type === "ack" ? frame.verdicts : [])))
       link.pollSoon()
     } catch (error) {

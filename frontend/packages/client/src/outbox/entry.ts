@@ -80,3 +80,9 @@ export function sheetsOf(outline: Outline, events: readonly NoteEvent[]): Kept["
     ])
   )
 }
+
+/** Numbers of another epoch say nothing, so the writer then counts as having seen nothing. */
+export const seenSeqIn = (
+  epoch: string | undefined,
+  entry: { epoch?: string; seenSeq: number }
+): number => (entry.epoch === epoch ? entry.seenSeq : 0)

@@ -2,6 +2,7 @@ import type { Note } from "@sitenote/notebook/protocol/note"
 import type { NoteSnapshot } from "@sitenote/notebook/protocol/snapshot"
 import { type ApiError, isVerdict } from "../api/api-error"
 import type { Device } from "../device"
+import { uploadTimeout } from "../link/link"
 import type { Lists } from "../lists/lists"
 import type { Sessions } from "../notes/sessions"
 import type { EntryOf } from "./entry"
@@ -41,7 +42,7 @@ export class Requests {
   private async create(id: string, { note, events }: EntryOf<"create">): Promise<void> {
     const { api, link, outbox } = this.device
     const body = { id: note.id, folderId: note.folderId, title: note.title, events }
-    await api.http.post("/notes", body, { timeout: REQUEST_MS })
+    await api.http.post("/notes", body, { timeout: uploadTimeout(JSON.stringify(body).length) })
     const { epoch, seqs } = await link.download<NoteSnapshot>(`/notes/${note.id}/snapshot`)
     outbox.setAccepted(id, { epoch, seqs })
     this.sessions.get(note.id)?.settle()
