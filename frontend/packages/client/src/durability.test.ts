@@ -5,7 +5,7 @@ import { SHEET_SIZES } from "@sitenote/notebook/model/page"
 import { liveItems } from "@sitenote/notebook/state/content"
 import { beforeEach, describe, expect, test } from "vitest"
 import { SteppedServer } from "./testing/stepped-server"
-import { PEN, pointsOf, type TestDevice, World } from "./testing/world"
+import { PEN, pointsOf, siteAndOffice, type TestDevice, type World } from "./testing/world"
 
 const server = await SteppedServer.forFile()
 let world: World
@@ -14,11 +14,7 @@ let office: TestDevice
 let noteId: string
 
 beforeEach(async () => {
-  await server.wipe()
-  world = new World(server)
-  site = await world.device("worker")
-  office = await world.device("office")
-  noteId = (await world.sharedNote(office, site)).id
+  ;({ world, site, office, noteId } = await siteAndOffice(server))
 })
 
 const loggedStrokes = async (id: string = noteId): Promise<string[]> =>
@@ -73,6 +69,16 @@ describe("@sync unsent edits do not live only in memory", () => {
     site.restart()
     expect(await titlesOn(site)).toContain("出来形")
     expect(site.shown(await site.open(note.id))).toEqual(ids)
+  })
+
+  test("a screen that throws while drawing a stroke does not lose it", async () => {
+    const unsubscribe = replicaOf(site).subscribe(() => {
+      throw new Error("Cannot draw")
+    })
+    expect(() => site.write()).toThrow("Cannot draw")
+    unsubscribe()
+    await sync(site)
+    expect(office.shown()).toHaveLength(1)
   })
 
   test("signing out wipes what is synced, and keeps the rest for that person", async () => {

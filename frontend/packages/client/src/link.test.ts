@@ -4,7 +4,7 @@ import { addPages } from "@sitenote/notebook/edit/pages"
 import { SHEET_SIZES } from "@sitenote/notebook/model/page"
 import { beforeEach, describe, expect, test } from "vitest"
 import { SteppedServer } from "./testing/stepped-server"
-import { PEN, pointsOf, type TestDevice, World } from "./testing/world"
+import { PEN, pointsOf, siteAndOffice, type TestDevice, type World } from "./testing/world"
 
 const server = await SteppedServer.forFile()
 let world: World
@@ -13,11 +13,7 @@ let office: TestDevice
 let noteId: string
 
 beforeEach(async () => {
-  await server.wipe()
-  world = new World(server)
-  site = await world.device("worker")
-  office = await world.device("office")
-  noteId = (await world.sharedNote(office, site)).id
+  ;({ world, site, office, noteId } = await siteAndOffice(server))
 })
 
 const arrival = (count: number, withinMs?: number): Promise<void> =>

@@ -2,6 +2,7 @@ import { UndoStack } from "@sitenote/notebook/edit/undo-stack"
 import type { NoteEvent } from "@sitenote/notebook/model/events"
 import { writerOf } from "@sitenote/notebook/state/admit"
 import { outlineData } from "@sitenote/notebook/state/outline"
+import { Refusal } from "@sitenote/notebook/state/refusal"
 import { Replica } from "@sitenote/notebook/state/replica"
 import type { Device } from "../device"
 import { gestureSchema, seenSeqIn, type Write } from "../outbox/entry"
@@ -47,8 +48,15 @@ export class LoadedNote {
     // A malformed event would make its record unreadable at the next start.
     gestureSchema.parse(events)
     const id = outbox.nextId()
-    this.replica.propose(id, { events, seenSeq: seqs.shared })
-    outbox.put(id, { kind: "batch", noteId: note.id, events, seenSeq: seqs.shared, epoch })
+    const batch = { events, seenSeq: seqs.shared }
+    // Queued first, so that a listener that throws while drawing it cannot lose it.
+    outbox.put(id, { kind: "batch", noteId: note.id, epoch, ...batch })
+    try {
+      this.replica.propose(id, batch)
+    } catch (error) {
+      if (error instanceof Refusal) outbox.remove([id])
+      throw error
+    }
     this.host.onWritten(events)
   }
 }

@@ -173,3 +173,12 @@ export class TestDevice {
 
 export const pointsOf = (random: Random, length: number = 4): InkPoint[] =>
   Array.from({ length }, (_, i) => [random.below(500), random.below(800), 0.5, i * 8])
+
+/** On an emptied server, two people with one note open. The office made it. */
+export async function siteAndOffice(server: SteppedServer) {
+  await server.wipe()
+  const world = new World(server)
+  const site = await world.device("worker")
+  const office = await world.device("office")
+  return { world, site, office, noteId: (await world.sharedNote(office, site)).id }
+}
