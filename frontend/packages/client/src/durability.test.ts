@@ -1,6 +1,6 @@
 import { eraseItems, writeStroke } from "@sitenote/notebook/edit/items"
 import { addLayer, removeLayer } from "@sitenote/notebook/edit/layers"
-import { addPages } from "@sitenote/notebook/edit/pages"
+import { addPages, removePage } from "@sitenote/notebook/edit/pages"
 import { SHEET_SIZES } from "@sitenote/notebook/model/page"
 import { liveItems } from "@sitenote/notebook/state/content"
 import { beforeEach, describe, expect, test } from "vitest"
@@ -185,6 +185,25 @@ describe("@sync sync neither deletes nor truncates", () => {
     expect(site.heard.detour).toMatchObject([{ noteId, detour: "recovered", ...office.spot() }])
     expect(office.shown()).toEqual(ids)
   })
+})
+
+test("@sync late private ink stacks as the server placed it, after a catch-up", async () => {
+  office.note.commit(addPages(replicaOf(office).outline, [SHEET_SIZES.A4]))
+  await sync(office)
+  const shared = site.spot()
+  site.note.commit([addLayer(replicaOf(site), shared.pageId, {}, true)])
+  await sync(site)
+  await goOffline(site)
+  const ids = [...site.write(), ...site.write(1, shared)]
+  office.note.commit([removePage(shared.pageId)])
+  await sync(office)
+  // Another tab sends them, so this one meets the shared log first and its private log after.
+  const tab = await world.device("worker", site.disk)
+  await sync(tab)
+  await sync(site)
+  await tab.open(noteId)
+  expect(site.shown().toSorted()).toEqual(ids.toSorted())
+  expect(replicaOf(site).outline.layers).toEqual(replicaOf(tab).outline.layers)
 })
 
 describe("@sync reconnecting neither revives nor hangs", () => {

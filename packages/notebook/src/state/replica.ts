@@ -196,8 +196,19 @@ export class Replica implements NoteState {
   }
 }
 
+/**
+ * What `admit` may have decided. Equal numbers do not settle it: after a catch-up, a private event
+ * was predicted from later shared events than the server had.
+ */
+function outcomeOf(event: LoggedEvent): string {
+  if (event.type === "layer.add") return [event.set.order, event.set.name, event.set.tag].join()
+  if ("toLayerId" in event) return event.layerId + event.toLayerId
+  return "layerId" in event ? event.layerId : ""
+}
+
 const isSameEntry = (mine: LoggedEvent, theirs: LoggedEvent | undefined): boolean =>
   mine.id === theirs?.id &&
   mine.seq === theirs.seq &&
   mine.private === theirs.private &&
-  mine.detour === theirs.detour
+  mine.detour === theirs.detour &&
+  outcomeOf(mine) === outcomeOf(theirs)

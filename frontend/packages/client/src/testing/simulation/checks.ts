@@ -5,6 +5,7 @@ import { liveLayers, livePages } from "@sitenote/notebook/state/outline"
 import { version as uuidVersion } from "uuid"
 import { expect } from "vitest"
 import type { OpenNote } from "../../notes/open-note"
+import type { ListedNote } from "../../sync-client"
 import type { TestDevice } from "../world"
 import type { Gesture, Ledger } from "./ledger"
 import type { ModelNote, NoteView } from "./model"
@@ -34,8 +35,8 @@ function substanceOf(event: NoteEvent): object {
   return JSON.parse(JSON.stringify(Object.fromEntries(keys)))
 }
 
-const isKeptOn = ({ disk }: TestDevice, eventId: string): boolean =>
-  disk.keys("outbox/").some(key => disk.values.get(key)!.includes(eventId))
+const isKeptOn = ({ disk }: TestDevice, text: string): boolean =>
+  disk.keys("outbox/").some(key => disk.values.get(key)!.includes(text))
 
 /** Each gesture is logged whole, once, unchanged and in its turn, or has a good reason not to be. */
 export function checkGestures(ledger: Ledger, noteId: string, log: LoggedEvent[]): void {
@@ -89,15 +90,25 @@ export function checkRemovals(ledger: Ledger, model: ModelNote): void {
 }
 
 /** After a restore, order and layers may differ, but each stroke is in the log once or is kept. */
-export function checkRescued(ledger: Ledger, noteId: string, log: LoggedEvent[]): void {
+export function checkRescued(ledger: Ledger, note: ListedNote, log: LoggedEvent[]): void {
   const ids = log.map(({ id }) => id)
   expect(new Set(ids).size, "events logged twice").toBe(ids.length)
-  for (const { events, device, doubtful, ...gesture } of ledger.gestures) {
-    if (gesture.noteId !== noteId || doubtful) continue
-    for (const { id } of events.filter(isStroke)) {
-      expect(ids.includes(id) || isKeptOn(device, id), `stroke ${id} outlived the restore`).toBe(
-        true
-      )
+  const gestures = ledger.gestures.filter(({ noteId }) => noteId === note.id)
+  const made = gestures.flatMap(({ events }) => events)
+  const mayBeRemoved = (id: string): boolean =>
+    made.some(event =>
+      event.type === "item.erase"
+        ? event.cuts.some(cut => cut.itemId === id && !cut.range)
+        : event.type.endsWith(".remove")
+    )
+
+  for (const { events, device } of gestures.filter(({ doubtful }) => !doubtful)) {
+    // If a colleague's whole note was lost, the device copies what showed in it, under new ids.
+    const mayBeCopied = note !== ledger.notes[0] && note.ownerId !== device.account.user.id
+    for (const { id, ink } of events.filter(event => event.type === "stroke.append")) {
+      const isCopied = mayBeCopied && (isKeptOn(device, ink) || mayBeRemoved(id))
+      const isSafe = ids.includes(id) || isKeptOn(device, id) || isCopied
+      expect(isSafe, `stroke ${id} outlived the restore`).toBe(true)
     }
   }
 }

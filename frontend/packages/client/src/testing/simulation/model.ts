@@ -74,7 +74,8 @@ export class ModelNote {
         return void Object.assign(page, event.set)
       case "page.remove":
       case "page.restore":
-        return void (page.removedBy = event.type === "page.remove" ? event : undefined)
+        return void (page.removedBy =
+          event.type === "page.remove" ? (page.removedBy ?? event) : undefined)
       case "layer.add": {
         const { layerId: id, pageId } = event
         const owner = event.private && event.authorId
@@ -91,7 +92,8 @@ export class ModelNote {
         return void Object.assign(layer, event.set)
       case "layer.remove":
       case "layer.restore":
-        return void (layer.removedBy = event.type === "layer.remove" ? event : undefined)
+        return void (layer.removedBy =
+          event.type === "layer.remove" ? (layer.removedBy ?? event) : undefined)
       case "layer.merge": {
         const moved = this.items.filter(item => item.layerId === layer.id)
         this.items = [...this.items.filter(item => !moved.includes(item)), ...moved]

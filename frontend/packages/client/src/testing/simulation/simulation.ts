@@ -279,7 +279,7 @@ export class Simulation {
     for (const note of ledger.notes) {
       const log = await server.logged(note.id)
       const model = new ModelNote(log)
-      if (counts.restore) checkRescued(ledger, note.id, log)
+      if (counts.restore) checkRescued(ledger, note, log)
       else {
         checkGestures(ledger, note.id, log)
         checkRemovals(ledger, model)
