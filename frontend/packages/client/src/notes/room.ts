@@ -72,6 +72,10 @@ export class Room {
   }
 
   onLogged(events: readonly NoteEvent[]): void {
+    // The server passes on no layer that it has not logged yet, so a new one is named again.
+    if (events.some(event => event.type === "layer.add" && event.layerId === this.mine?.layerId)) {
+      this.setPresence({})
+    }
     for (const [peerId, { id }] of this.wetStrokes.getState()) {
       if (events.some(event => event.id === id)) this.putWet(peerId, undefined)
     }
