@@ -1,10 +1,9 @@
 import type { Page } from "@sitenote/notebook/model/page"
-import { useEffect, useMemo, type ReactElement } from "react"
+import { useMemo, type ReactElement } from "react"
 import { View } from "react-native"
 
 import { DrawingThumbnail } from "@/components/drawings/DrawingCanvas"
-import { useScene } from "@/lib/canvas/use-scene"
-import { useEditor, usePageLook } from "@/lib/editor/context"
+import { usePageLook, usePageScene } from "@/lib/editor/context"
 
 interface PagePreviewProps {
   page: Page
@@ -14,16 +13,12 @@ interface PagePreviewProps {
 }
 
 export function PagePreview({ page, size, layerId }: PagePreviewProps): ReactElement {
-  const { note, replica } = useEditor()
-  const scene = useScene(replica, page.id)
+  const scene = usePageScene(page.id)
   const seen = usePageLook(page.id)
   const alone = useMemo(() => {
     const layers = layerId ? [{ id: layerId, opacity: 1, tint: null }] : []
     return { layers, authorId: null, background: !layerId }
   }, [layerId])
-  useEffect(() => {
-    void note.loadPage(page.id)
-  }, [note, page.id])
   const look = layerId === undefined ? seen : alone
   return (
     <View className="rounded-sm bg-desk p-px">

@@ -3,9 +3,8 @@ import type { ReactElement } from "react"
 import { useStore } from "zustand"
 
 import { DrawingCanvas } from "@/components/drawings/DrawingCanvas"
-import { useScene } from "@/lib/canvas/use-scene"
 import type { Viewport } from "@/lib/canvas/viewport"
-import { usePage, usePageContent, usePageLook } from "@/lib/editor/context"
+import { usePage, usePageLook, usePageScene } from "@/lib/editor/context"
 import { eraser } from "@/lib/tools/eraser"
 import { toolPoint, type Surface } from "@/lib/tools/surfaces"
 import { useStage } from "@/lib/tools/use-stage"
@@ -23,11 +22,10 @@ interface PaperProps {
 /** The current page through one viewport, ready to be written on. */
 export function Paper({ viewport, surface, label, testID }: PaperProps): ReactElement {
   const stage = useStage()
-  const { replica, note } = stage.editor
+  const { note } = stage.editor
   const page = usePage()
   const look = usePageLook()
-  usePageContent(page.id)
-  const scene = useScene(replica, page.id)
+  const scene = usePageScene(page.id)
   const tool = useStore(stage.state, state => state.tool)
 
   function outlineEraser(at: Vec | null): void {

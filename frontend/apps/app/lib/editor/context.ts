@@ -1,11 +1,12 @@
 import type { PageLook } from "@sitenote/notebook/draw/page-look"
 import type { Layer } from "@sitenote/notebook/model/layer"
 import type { Page } from "@sitenote/notebook/model/page"
-import type { PageContent } from "@sitenote/notebook/state/content"
+import type { PageScene } from "@sitenote/notebook/scene/page-scene"
 import { liveLayers, livePages } from "@sitenote/notebook/state/outline"
 import { createContext, use, useEffect, useMemo } from "react"
 import { useStore } from "zustand"
 
+import { useScene } from "@/lib/canvas/use-scene"
 import { lookOf } from "@/lib/layers/my-view"
 
 import type { Editor } from "./editor"
@@ -45,11 +46,11 @@ export function usePageLook(pageId?: string): PageLook {
   return useMemo(() => lookOf(view, layers), [view, layers])
 }
 
-/** Loads a page, and gives its content once it is there. The content changes in place. */
-export function usePageContent(pageId: string): PageContent | undefined {
+/** Loads a page, and gives its scene once it is there. */
+export function usePageScene(pageId: string): PageScene | undefined {
   const { note, replica } = useEditor()
   useEffect(() => {
     void note.loadPage(pageId)
   }, [note, pageId])
-  return useStore(note.state, () => replica.contents.get(pageId))
+  return useScene(replica, pageId)
 }
